@@ -1,0 +1,26 @@
+const path = require('node:path');
+
+const SOURCE_DIRECTORIES = [
+  'assets',
+  'components',
+  'containers',
+  'context',
+  'domain',
+  'hooks',
+  'native',
+  'providers',
+  'redux',
+  'routes',
+  'screens',
+  'services',
+  'theme',
+  'utils',
+];
+
+/** Maps each `~directory` import prefix to its directory in `src/`. */
+module.exports = Object.fromEntries(
+  SOURCE_DIRECTORIES.map(name => [
+    `~${name}`,
+    path.join(__dirname, 'src', name),
+  ]),
+);
