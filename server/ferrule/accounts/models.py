@@ -1,0 +1,43 @@
+from sqlalchemy import CheckConstraint, Index, func
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ferrule.database import (
+    Base,
+    MoneyColumn,
+    OptionalText,
+    PrimaryKey,
+    TimestampNow,
+    build_amount_check,
+    build_not_blank_check,
+)
+
+
+class TradeAccount(Base):
+    __tablename__ = "trade_accounts"
+    __table_args__ = (
+        build_not_blank_check("account_number"),
+        build_not_blank_check("name"),
+        build_amount_check("credit_limit"),
+        build_amount_check("overdue"),
+        CheckConstraint("balance <> 'NaN'", name="balance_is_number"),
+        CheckConstraint("currency ~ '^[A-Z]{3}$'", name="currency_code"),
+        CheckConstraint("link_code_hash ^@ '$argon2'", name="link_code_hashed"),
+    )
+
+    id: Mapped[PrimaryKey]
+    account_number: Mapped[str] = mapped_column(unique=True)
+    name: Mapped[str]
+    # Nobody can link to the account while this is null.
+    link_code_hash: Mapped[str | None]
+    credit_limit: Mapped[MoneyColumn]
+    # Negative when the account is in credit.
+    balance: Mapped[MoneyColumn] = mapped_column(server_default="0")
+    overdue: Mapped[MoneyColumn] = mapped_column(server_default="0")
+    currency: Mapped[str] = mapped_column(server_default="GBP")
+    price_band: Mapped[OptionalText]
+    updated_at: Mapped[TimestampNow]
+
+
+# People type an account number in either case, with or without its spaces and hyphens.
+ACCOUNT_NUMBER_KEY = func.upper(func.translate(TradeAccount.account_number, " -", ""))
+Index("ix_trade_accounts_account_number_key", ACCOUNT_NUMBER_KEY, unique=True)

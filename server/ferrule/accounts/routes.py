@@ -1,0 +1,3 @@
+from ferrule.api.blueprint import Blueprint
+
+blueprint = Blueprint("accounts", __name__)

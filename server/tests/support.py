@@ -1,0 +1,59 @@
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import contextmanager
+from contextvars import Context
+from threading import Barrier
+
+from flask import has_request_context
+from flask.testing import FlaskClient
+from sqlalchemy import event, text
+
+from ferrule.database import db
+
+
+class IsolatedClient(FlaskClient):
+    """Runs each request outside the test's app context, so with a database session of its own."""
+
+    def open(self, *args, **kwargs):
+        return Context().run(super().open, *args, **{**kwargs, "buffered": True})
+
+
+def build_reset_script():
+    """Copy the rows that migrations seed, and return SQL that restores exactly those rows."""
+    statements = [f"DELETE FROM {table.name}" for table in reversed(db.metadata.sorted_tables)]
+    db.session.execute(text("CREATE SCHEMA seed"))
+    for table in db.metadata.sorted_tables:
+        if db.session.execute(table.select().limit(1)).first():
+            columns = ", ".join(column.name for column in table.columns if not column.computed)
+            copy = f"seed.{table.name}"
+            db.session.execute(text(f"CREATE TABLE {copy} AS SELECT {columns} FROM {table.name}"))
+            statements.append(f"INSERT INTO {table.name} ({columns}) TABLE {copy}")
+    db.session.commit()
+    return text(";".join(statements))
+
+
+@contextmanager
+def record_statements():
+    """Yield a list that collects the SQL statements of the requests made in the block."""
+    statements = []
+
+    def record_statement(connection, cursor, statement, *args):
+        if has_request_context():
+            statements.append(statement)
+
+    event.listen(db.engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(db.engine, "before_cursor_execute", record_statement)
+
+
+def run_in_parallel(function, call_count):
+    """Call function(index) from `call_count` threads at once, and return the results in order."""
+    barrier = Barrier(call_count)
+
+    def call_after_barrier(index):
+        barrier.wait()
+        return function(index)
+
+    with ThreadPoolExecutor(call_count) as executor:
+        return list(executor.map(call_after_barrier, range(call_count)))

@@ -1,0 +1,68 @@
+"""Invariants that PostgreSQL holds, because the back office writes plain SQL."""
+
+from decimal import Decimal
+
+import pytest
+from sqlalchemy import select, text
+from sqlalchemy.exc import IntegrityError
+
+from ferrule.catalogue.models import Product
+from ferrule.catalogue.pricing import ACCOUNT_PRICE
+from ferrule.database import db
+from ferrule.orders.models import OrderStatusEvent
+from tests.factories import create_account_price, create_order, create_product
+
+
+@pytest.mark.parametrize("barcode", ["050000463916", "0050000463916", "00050000463916"])
+def test_barcode_is_normalized_to_14_digits(barcode):
+    product = create_product(barcodes=[barcode])
+
+    assert (product.barcodes, product.normalized_barcodes) == ([barcode], ["00050000463916"])
+
+
+def test_account_price_applies_only_to_its_account(account):
+    product = create_product(list_price=Decimal("10"))
+    create_account_price(account=account, product=product, price=Decimal("7.5"))
+    query = select(ACCOUNT_PRICE).select_from(Product)
+
+    assert db.session.scalar(query, {"account_id": account.id}) == Decimal("7.5")
+    assert db.session.scalar(query, {"account_id": None}) == Decimal("10")
+
+
+def test_status_set_by_sql_is_recorded_once(account):
+    create_order(account=account)
+
+    db.session.execute(text("UPDATE orders SET status = 'accepted'"))
+    db.session.execute(text("UPDATE orders SET status = 'accepted'"))
+
+    statuses = db.session.scalars(select(OrderStatusEvent.status).order_by(OrderStatusEvent.id))
+    assert statuses.all() == ["submitted", "accepted"]
+
+
+@pytest.mark.parametrize(
+    "statement",
+    [
+        "UPDATE products SET list_price = -1",
+        "UPDATE products SET list_price = 'NaN'",
+        "UPDATE products SET name = ' '",
+        "UPDATE products SET barcodes = '{NULL}'",
+        """UPDATE products SET specs = '[{"key": "Rating"}]'""",
+        """UPDATE products SET specs = '[{"key": "Rating", "value": 32}]'""",
+        """UPDATE products SET specs = '{"Rating": "32 A"}'""",
+        "UPDATE orders SET status = 'shipped'",
+        "UPDATE orders SET vat = -1",
+        "UPDATE orders SET store_id = NULL",
+        "UPDATE orders SET fulfilment = 'delivery'",
+        "UPDATE trade_accounts SET link_code_hash = 'PLAIN-CODE'",
+        "UPDATE trade_accounts SET credit_limit = -1",
+        "UPDATE stores SET lat = 91",
+        """UPDATE stores SET hours = '[{"day": 7, "open": "07:00", "close": "17:00"}]'""",
+        """UPDATE stores SET hours = '[{"day": 1, "open": "7am", "close": "17:00"}]'""",
+        """UPDATE stores SET hours = '[{"day": 1, "open": "18:00", "close": "17:00"}]'""",
+    ],
+)
+def test_constraint_refuses_invalid_value(account, statement):
+    create_order(account=account, products=[create_product()])
+
+    with pytest.raises(IntegrityError):
+        db.session.execute(text(statement))
