@@ -22,6 +22,10 @@ DEFAULT_CONFIG: dict[str, Any] = {
         # Parameters hold emails and addresses, which must not reach the logs.
         "hide_parameters": True,
         "isolation_level": "READ COMMITTED",
-        "connect_args": {"connect_timeout": 5, "options": "-c lock_timeout=2s -c timezone=UTC"},
+        "connect_args": {
+            "connect_timeout": 5,
+            # JIT compilation takes longer than any of the API's queries.
+            "options": "-c lock_timeout=2s -c timezone=UTC -c jit=off",
+        },
     },
 }

@@ -29,6 +29,8 @@ class TradeAccount(Base):
     name: Mapped[str]
     # Nobody can link to the account while this is null.
     link_code_hash: Mapped[str | None]
+    # The code in the latest accounts file, so that reimporting it cannot restore a replaced code.
+    imported_link_code_hash: Mapped[str | None]
     credit_limit: Mapped[MoneyColumn]
     # Negative when the account is in credit.
     balance: Mapped[MoneyColumn] = mapped_column(server_default="0")

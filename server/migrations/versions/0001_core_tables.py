@@ -138,6 +138,7 @@ def upgrade() -> None:
         sa.Column("account_number", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("link_code_hash", sa.Text(), nullable=True),
+        sa.Column("imported_link_code_hash", sa.Text(), nullable=True),
         sa.Column("credit_limit", sa.Numeric(precision=15, scale=2), nullable=False),
         sa.Column("balance", sa.Numeric(precision=15, scale=2), server_default="0", nullable=False),
         sa.Column("overdue", sa.Numeric(precision=15, scale=2), server_default="0", nullable=False),
