@@ -1,0 +1,69 @@
+import BlobUtil from 'react-native-blob-util';
+import RNFS from 'react-native-fs';
+
+/** Replaces path separators and URL delimiters in `fileName`. */
+const getCachePath = fileName =>
+  `${RNFS.CachesDirectoryPath}/${fileName.replace(/[/\\:?#%]/g, '-')}`;
+
+/** Header names arrive in the case that the server or proxy sent. */
+const getContentType = (headers = {}) =>
+  Object.entries(headers).find(
+    ([name]) => name.toLowerCase() === 'content-type',
+  )?.[1] ?? null;
+
+const writeTextFile = async ({fileName, text}) => {
+  const path = getCachePath(fileName);
+  await RNFS.writeFile(path, text, 'utf8');
+  return path;
+};
+
+const deleteFile = async path => {
+  // unlink rejects when the file does not exist.
+  if (await RNFS.exists(path)) {
+    await RNFS.unlink(path);
+  }
+};
+
+/**
+ * Saves the response body, whatever its status. Rejects on a network failure,
+ * or after `timeoutMs` without data. While the response has no Content-Length,
+ * `onProgress` receives 0 and -1.
+ */
+const downloadFile = async ({
+  url,
+  headers,
+  fileName,
+  timeoutMs,
+  onProgress,
+}) => {
+  const path = getCachePath(fileName);
+  const task = BlobUtil.config({path}).fetch('GET', url, headers);
+
+  // The library's timeout option does not cover reading a file on Android.
+  let idleTimer;
+  const restartIdleTimer = () => {
+    clearTimeout(idleTimer);
+    idleTimer = setTimeout(() => task.cancel(), timeoutMs);
+  };
+  restartIdleTimer();
+  task.progress((receivedBytes, totalBytes) => {
+    restartIdleTimer();
+    onProgress?.(receivedBytes, totalBytes);
+  });
+
+  try {
+    const info = (await task).info();
+    return {
+      path,
+      status: info.status,
+      contentType: getContentType(info.headers),
+    };
+  } catch (error) {
+    await deleteFile(path);
+    throw error;
+  } finally {
+    clearTimeout(idleTimer);
+  }
+};
+
+export const files = {writeTextFile, downloadFile, deleteFile};
