@@ -1,0 +1,1 @@
+"""Loads the supplier's CSV files: `flask import KIND FILE`."""

@@ -1,0 +1,1 @@
+"""Cell types: each reads one sort of value as people and spreadsheets write it."""

@@ -1,0 +1,1 @@
+"""One module for each KIND of `flask import`."""

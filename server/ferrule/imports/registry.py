@@ -1,0 +1,22 @@
+"""The kinds of `flask import`, in the order that their references require."""
+
+from ferrule.imports.kinds import (
+    accounts,
+    prices,
+    products,
+    stock,
+    store_hours,
+    stores,
+)
+
+KINDS = {
+    kind.name: kind
+    for kind in (
+        products.KIND,
+        accounts.KIND,
+        stores.KIND,
+        store_hours.KIND,
+        prices.KIND,
+        stock.KIND,
+    )
+}
