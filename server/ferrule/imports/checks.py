@@ -25,13 +25,18 @@ def reject_rows(column: sa.Column[Any], condition: sa.ColumnElement[bool], messa
 def require_reference(
     column: sa.Column[Any], target: QueryableAttribute[Any], kind_name: str
 ) -> None:
-    """Refuse the rows whose `column` names no stored `target`. A blank cell passes."""
+    """Refuse the rows whose `column` names no stored `target` in any case. A blank cell passes."""
+    _adopt_stored_case(column, target)
     is_unknown = column.is_not(None) & ~sa.exists().where(target == column)
     reject_rows(column, is_unknown, f"is unknown. Import it with the {kind_name} first")
 
 
 def reject_respelled_codes(column: sa.Column[Any], target: QueryableAttribute[Any]) -> None:
-    """Refuse a new code, such as 123 or te25, that would duplicate a stored 00123 or TE25."""
+    """Keep a file's te25 or 123 from duplicating a stored TE25 or 00123.
+
+    The first takes the stored case. The second is refused, because it may be a new code.
+    """
+    _adopt_stored_case(column, target)
     staging = column.table
     new_codes = (
         sa.select(staging.c.row_number, column.label("code"))
@@ -40,8 +45,8 @@ def reject_respelled_codes(column: sa.Column[Any], target: QueryableAttribute[An
     )
     rows = _fetch_first_rows(
         sa.select(new_codes, target).where(
-            sa.func.ltrim(sa.func.upper(target), "0")
-            == sa.func.ltrim(sa.func.upper(new_codes.c.code), "0"),
+            target.startswith("0"),
+            sa.func.ltrim(target, "0") == sa.func.ltrim(new_codes.c.code, "0"),
             # A file that has both spellings means two records.
             ~sa.exists().where(column == target),
         )
@@ -52,7 +57,7 @@ def reject_respelled_codes(column: sa.Column[Any], target: QueryableAttribute[An
                 row_number,
                 column.name,
                 f"{quote_value(code)} is stored as {quote_value(stored_code)}. "
-                "Keep its capitals and leading zeros.",
+                "Format the column as Text, to keep leading zeros.",
             )
             for row_number, code, stored_code in rows
         ]
@@ -103,6 +108,17 @@ def require_consistent_documents(
             ),
             f"differs from the first row with the same {' and '.join(key)}",
         )
+
+
+def _adopt_stored_case(column: sa.Column[Any], target: QueryableAttribute[Any]) -> None:
+    """Rewrite each staged code that matches a stored `target` only when case is ignored."""
+    exact = sa.select(target.label("code")).subquery()
+    db.session.execute(
+        sa.update(column.table)
+        .where(~sa.exists().where(exact.c.code == column))
+        .where(sa.func.upper(target) == sa.func.upper(column))
+        .values({column: target})
+    )
 
 
 def _fetch_first_rows(query: AnySelect) -> Sequence[Sequence[Any]]:

@@ -1,6 +1,7 @@
 """Opens a CSV file as text and iterates over its records in constant memory."""
 
 import csv
+import math
 from collections.abc import Iterator
 from functools import partial
 from itertools import groupby, islice
@@ -18,8 +19,6 @@ DELIMITERS = ",;\t|"
 # What Excel writes in the UK. Without this list, half of short Windows-1252 files are taken for
 # another code page.
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
-# The default limit of 0.2 on the library's "mess" ratio rejects short files dense in £ and ².
-_MESS_THRESHOLD = 100.0
 _SAMPLE_BLOCK_BYTES = 256
 _SAVE_AS_ADVICE = 'Save it as "CSV UTF-8".'
 
@@ -35,7 +34,11 @@ def open_text(path: Path) -> TextIO:
     match = charset_normalizer.from_bytes(
         _read_non_ascii_sample(path),
         cp_isolation=_ENCODINGS,
-        threshold=_MESS_THRESHOLD,
+        # Scoring one character without a limit selects the first encoding that is valid. The
+        # default scoring rejects short files dense in £ and ², and misreads a UTF-8 minus sign.
+        steps=1,
+        chunk_size=1,
+        threshold=math.inf,
         preemptive_behaviour=False,
     ).best()
     if match is None:

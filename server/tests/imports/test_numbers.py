@@ -61,6 +61,15 @@ def test_malformed_number_is_refused(text):
         AMOUNT.parse(text)
 
 
+def test_scientific_notation_with_every_digit_is_read():
+    assert AMOUNT.parse("8.550E+01") == Decimal("85.50")
+
+
+def test_scientific_notation_without_pence_is_refused():
+    with pytest.raises(CellError, match="rounded by a spreadsheet"):
+        AMOUNT.parse("1.27E+03")
+
+
 def test_excess_decimal_places_are_refused():
     with pytest.raises(CellError, match="more than 4 decimal places"):
         UNIT_PRICE.parse("0.12345")

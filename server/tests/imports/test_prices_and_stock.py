@@ -49,6 +49,10 @@ def test_unknown_reference_is_refused(run_import, kind_name, lines, column_name)
         run_import(kind_name, *lines)
 
 
+def test_references_match_in_any_case(run_import):
+    assert run_import("stock", STOCK_HEADER, "lds,te25,1").added == 1
+
+
 def test_repeated_composite_key_is_refused(run_import):
     with pytest.raises(ImportFileError, match="'LDS' with 'TE25' is also in row 2"):
         run_import("stock", STOCK_HEADER, "LDS,TE25,1", "LDS,TE25,2")

@@ -46,6 +46,10 @@ def test_non_ascii_character_in_last_row_decides_the_encoding(read_rows, encodin
     assert read_rows(content.encode(encoding))[-1] == EXPECTED_ROW
 
 
+def test_utf_8_minus_sign_is_not_taken_for_windows_1252(read_rows):
+    assert read_rows(f"{HEADER}A,\u22121.5382,1\nB,\u22121.7507,1\n")[0]["name"] == "\u22121.5382"
+
+
 def test_character_across_sample_blocks_is_decoded(read_rows):
     content = f"{HEADER}TE25,Cable 2.5mm²,1.20"
     padding = "\n" * (255 - content.index("²"))

@@ -10,7 +10,12 @@ def test_pasted_spacing_is_normalised():
 
 @pytest.mark.parametrize(
     ("text", "expected_message"),
-    [("a\x00b", "control character"), ("2.5mmÂ²", "wrong encoding"), ("x" * 11, "longer than 10")],
+    [
+        ("a\x00b", "control character"),
+        ("2.5mmÂ²", "wrong encoding"),
+        ("2.5mm²".encode("cp850").decode("cp1252"), "wrong encoding"),
+        ("x" * 11, "longer than 10"),
+    ],
 )
 def test_invalid_text_is_refused(text, expected_message):
     with pytest.raises(CellError, match=expected_message):
@@ -20,6 +25,15 @@ def test_invalid_text_is_refused(text, expected_message):
 @pytest.mark.parametrize("text", ["00123", '="00123"', "'00123"])
 def test_code_keeps_leading_zeros(text):
     assert parse_code(text, 40) == "00123"
+
+
+@pytest.mark.parametrize("text", ["100,517", "100517.0", "100,517.00"])
+def test_code_formatted_as_a_number_is_restored(text):
+    assert parse_code(text, 40) == "100517"
+
+
+def test_guarded_code_is_taken_literally():
+    assert parse_code("'Mar-25", 40) == "Mar-25"
 
 
 @pytest.mark.parametrize("text", ["5.01235E+12", "5,01235E+12", "5E+12", "01-Feb", "Mar-25"])

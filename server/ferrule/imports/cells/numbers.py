@@ -16,6 +16,7 @@ _NEGATIVE = re.compile(r"[-\u2212\u2013](.+)|(.+)-|\((.+)\)|(.+)CR", re.IGNORECA
 _POSITIVE = re.compile(r"^\+|DR$", re.IGNORECASE)
 _DECIMAL_POINT = re.compile(r"([1-9][0-9]{0,2}(?:[,\s][0-9]{3})+|[0-9]*)(?:\.([0-9]*))?")
 _DECIMAL_COMMA = re.compile(r"([1-9][0-9]{0,2}(?:[.\s][0-9]{3})+|[0-9]+),([0-9]+)")
+_SCIENTIFIC_NOTATION = re.compile(r"[0-9](\.[0-9]+)?[Ee][-+][0-9]{1,2}")
 # The separator of 1,234 or 1.234 marks thousands in one locale and decimals in another.
 _ONE_SEPARATOR = re.compile(r"([1-9][0-9]{0,2})([.,])([0-9]{3})")
 # Spreadsheets write binary fractions: 0.14499999999999999 for 0.145.
@@ -76,11 +77,21 @@ def _parse_formatted_number(text: str, places: int, maximum: Decimal) -> Decimal
 def _parse_unsigned_number(text: str, places: int, maximum: Decimal) -> Decimal:
     if one_separator := _ONE_SEPARATOR.fullmatch(text):
         return _resolve_separator(*one_separator.groups(), places=places, maximum=maximum)
+    if _SCIENTIFIC_NOTATION.fullmatch(text):
+        return _parse_scientific_notation(text, places)
     match = _DECIMAL_POINT.fullmatch(text) or _DECIMAL_COMMA.fullmatch(text)
     if match is None or not any(match.groups()):
         raise CellError("is not a number")
     whole, fraction = match.groups("")
     return Decimal(f"0{re.sub(r'[^0-9]', '', whole)}.{fraction}")
+
+
+def _parse_scientific_notation(text: str, places: int) -> Decimal:
+    """Accept 8.550E+01, but not 1.27E+03, whose units or pence may have been rounded away."""
+    number = Decimal(text)
+    if int(number.as_tuple().exponent) > -min(places, 2):
+        raise CellError("was rounded by a spreadsheet. Format the column as Number")
+    return number
 
 
 def _resolve_separator(

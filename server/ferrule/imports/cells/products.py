@@ -39,7 +39,7 @@ def parse_category_path(text: str) -> str:
 
 
 def parse_unit(text: str) -> str:
-    unit = clean_text(text, 30).lower()
+    unit = clean_text(text, 30).lower().removesuffix(".")
     return _UNIT_ALIASES.get(unit, unit)
 
 

@@ -14,10 +14,13 @@ from ferrule.imports.errors import CellError
 # Soft hyphens, zero-width spaces and direction marks, which arrive with text pasted from the web.
 _INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 _CONTROL_CHARACTERS = re.compile("[\x00-\x1f\x7f-\x9f]")
-# U+FFFD, or UTF-8's £, ² or dash after it was opened as Windows-1252 and saved again.
-_MOJIBAKE = re.compile("\ufffd|Â[£²³°½±µ®]|â€|Ã[©—]")
+# U+FFFD; UTF-8's £, ² or dash after it was opened as Windows-1252 and saved again; and the mm² and
+# °C of Excel's "MS-DOS" and "Macintosh" CSV, whose bytes are also valid Windows-1252.
+_MOJIBAKE = re.compile("\ufffd|Â[£²³°½±µ®]|â€|Ã[©—]|mmý|[0-9 ][ø¡]C\\b")
 # ="00123" and '00123 stop a spreadsheet from treating a code as a number.
 _TEXT_GUARD = re.compile(r"""="(.*)"|'(.+)""")
+# A numeric code that was formatted as a quantity: 100,517 or 100517.0.
+_FORMATTED_NUMBER = re.compile(r"([1-9][0-9]{0,2}(?:,[0-9]{3})+)(?:\.0+)?|([0-9]{3,})\.0")
 _SCIENTIFIC_NOTATION = re.compile(r"[0-9]([.,][0-9]+)?[Ee]\+[0-9]+")
 _SPREADSHEET_DATE = re.compile(
     r"[0-9]{2}-(Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)"
@@ -30,7 +33,9 @@ def clean_text(text: str, max_length: int) -> str:
     """Return `text` on one line, with single spaces and no invisible characters."""
     if not text.isascii():
         if _MOJIBAKE.search(text):
-            raise CellError("has characters damaged by an earlier save in the wrong encoding")
+            raise CellError(
+                'has characters in the wrong encoding. Correct them and save as "CSV UTF-8"'
+            )
         text = _INVISIBLE_CHARACTERS.sub("", unicodedata.normalize("NFC", text))
     text = " ".join(text.split())
     if not text.isprintable() and _CONTROL_CHARACTERS.search(text):
@@ -45,7 +50,9 @@ def clean_text(text: str, max_length: int) -> str:
 def parse_code(text: str, max_length: int) -> str:
     """Return an identifier, refusing one that a spreadsheet has rewritten beyond recovery."""
     if guard := _TEXT_GUARD.fullmatch(text):
-        text = guard[1] or guard[2] or ""
+        return clean_text(guard[1] or guard[2] or "", max_length)
+    if formatted_number := _FORMATTED_NUMBER.fullmatch(text):
+        text = (formatted_number[1] or formatted_number[2]).replace(",", "")
     if _SCIENTIFIC_NOTATION.fullmatch(text):
         raise CellError(f"was rounded by a spreadsheet. {_FORMAT_AS_TEXT_ADVICE}")
     if _SPREADSHEET_DATE.fullmatch(text):
