@@ -8,6 +8,7 @@ from sqlalchemy import URL
 
 import ferrule.app
 from dev.databases import get_database_url
+from dev.routes import blueprint as dev_blueprint
 from dev.stand_ins import DirectoryStorage, Outbox
 
 STORAGE_DIRECTORY = Path(__file__).parent.parent / ".dev-storage"
@@ -32,6 +33,7 @@ def create_app(
         mail_sender=Outbox(),
         file_storage=DirectoryStorage(storage_directory),
     )
+    app.register_blueprint(dev_blueprint)
     CORS(
         app,
         origins=[LOOPBACK_ORIGIN_PATTERN],

@@ -9,6 +9,10 @@ class MailError(Exception):
     """The mail server is unreachable, or refused the message."""
 
 
+class RecipientRefusedError(MailError):
+    """The mail server refused the address for good, so a retry cannot succeed."""
+
+
 class MailSender(Protocol):
     def send_mail(self, *, to: str, subject: str, body: str) -> None:
         """Send one plain-text message, or raise MailError."""

@@ -11,6 +11,7 @@ from ferrule.accounts.routes import blueprint as accounts_blueprint
 from ferrule.adapters import FileStorage, MailSender
 from ferrule.api.blueprint import Api, IdConverter, describe_id_converter
 from ferrule.api.error_handlers import register_error_handlers
+from ferrule.api.request_ids import register_request_ids
 from ferrule.auth.routes import blueprint as auth_blueprint
 from ferrule.cables.routes import blueprint as cables_blueprint
 from ferrule.catalogue.routes import blueprint as catalogue_blueprint
@@ -57,6 +58,7 @@ def create_app(
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
     Compress(app)
+    register_request_ids(app)
     register_routes(app)
     register_error_handlers(app)
     app.cli.add_command(import_command)

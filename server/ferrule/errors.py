@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from http import HTTPStatus
+from typing import Self
 
 
 class ApiError(Exception):
@@ -53,6 +54,10 @@ class ConflictError(ApiError):
 
 class InvalidInputError(ApiError):
     status = HTTPStatus.UNPROCESSABLE_ENTITY
+
+    @classmethod
+    def for_field(cls, code: str, field_path: str, message: str) -> Self:
+        return cls(code, message, fields={field_path: message})
 
 
 class TooManyRequestsError(ApiError):

@@ -6,7 +6,7 @@ from dev.databases import create_temporary_database
 from dev.stand_ins import DirectoryStorage, Outbox
 from ferrule.app import create_app
 from ferrule.database import db
-from tests.factories import create_account, create_auth_headers, create_user
+from tests.factories import create_account, create_auth_headers, create_store, create_user
 from tests.support import IsolatedClient, build_reset_script
 
 
@@ -65,3 +65,8 @@ def user(account):
 def headers(user):
     """The Authorization header of `user`, who is linked to `account`."""
     return create_auth_headers(user)
+
+
+@pytest.fixture
+def store():
+    return create_store()

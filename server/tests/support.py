@@ -1,11 +1,12 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from contextvars import Context
+from datetime import timedelta
 from threading import Barrier
 
 from flask import has_request_context
 from flask.testing import FlaskClient
-from sqlalchemy import event, text
+from sqlalchemy import event, text, update
 
 from ferrule.database import db
 
@@ -57,3 +58,9 @@ def run_in_parallel(function, call_count):
 
     with ThreadPoolExecutor(call_count) as executor:
         return list(executor.map(call_after_barrier, range(call_count)))
+
+
+def shift_expiry(model, **duration):
+    """Move `expires_at` on every row of `model`. A negative duration simulates elapsed time."""
+    db.session.execute(update(model).values(expires_at=model.expires_at + timedelta(**duration)))
+    db.session.commit()

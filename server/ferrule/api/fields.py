@@ -91,6 +91,21 @@ class Text(fields.String):
         return text.strip()
 
 
+class BoundedList(fields.List[Any]):
+    """Checks its length before it loads any item, so an oversized list is refused quickly."""
+
+    def __init__(
+        self, item_field: fields.Field[Any], *, max_length: int, min_length: int = 0, **kwargs: Any
+    ) -> None:
+        self.validate_length = validate.Length(min_length, max_length)
+        super().__init__(item_field, validate=self.validate_length, **kwargs)
+
+    def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> list[Any]:
+        if isinstance(value, list):
+            self.validate_length(value)
+        return super()._deserialize(value, *args, **kwargs)
+
+
 class Timestamp(fields.AwareDateTime):
     """ISO 8601 with an offset. Loads as UTC, since PostgreSQL refuses offsets over 16 hours."""
 

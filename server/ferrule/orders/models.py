@@ -30,7 +30,7 @@ from ferrule.database import (
 )
 from ferrule.stores.models import Store
 
-ORDER_NUMBER_SEQUENCE = Sequence("order_number_seq", start=100001, metadata=Base.metadata)
+ORDER_NUMBER_SEQUENCE = Sequence("order_number_seq", start=10001, metadata=Base.metadata)
 HOLDS_CREDIT = text("invoiced_at IS NULL AND status NOT IN ('draft', 'cancelled')")
 
 
@@ -71,7 +71,7 @@ class Order(Base):
 
     id: Mapped[PrimaryKey]
     number: Mapped[str] = mapped_column(
-        unique=True, server_default=text("('SO-'::text || nextval('order_number_seq'::regclass))")
+        unique=True, server_default=text("(nextval('order_number_seq'::regclass))::text")
     )
     account_id: Mapped[BigId] = mapped_column(ForeignKey(TradeAccount.id))
     # Null once the user has deleted their sign-in.

@@ -68,7 +68,7 @@ FOR EACH ROW WHEN (OLD.status <> NEW.status) EXECUTE FUNCTION record_order_statu
 
 def upgrade() -> None:
     op.execute(COLUMN_FUNCTIONS)
-    op.execute("CREATE SEQUENCE order_number_seq START 100001")
+    op.execute("CREATE SEQUENCE order_number_seq START 10001")
     op.create_table(
         "attempt_counters",
         sa.Column("limit_name", sa.Text(), nullable=False),
@@ -325,7 +325,7 @@ def upgrade() -> None:
         sa.Column(
             "number",
             sa.Text(),
-            server_default=sa.text("('SO-'::text || nextval('order_number_seq'::regclass))"),
+            server_default=sa.text("(nextval('order_number_seq'::regclass))::text"),
             nullable=False,
         ),
         sa.Column("account_id", sa.BigInteger(), nullable=False),
