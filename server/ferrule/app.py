@@ -2,6 +2,7 @@ from collections.abc import Mapping
 from pathlib import Path
 from typing import Any
 
+import jwt
 from flask import Flask
 from flask_compress import Compress
 from flask_jwt_extended import JWTManager
@@ -52,6 +53,7 @@ def create_app(
     app = Flask("ferrule", static_folder=None)
     app.config.update({**DEFAULT_CONFIG, **config})
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(config["DATABASE_URL"])
+    app.config["JWT_SECRET_KEY"] = jwt.Key.load(config["SECRET_KEY"], "HS256")
     app.extensions.update(mail_sender=mail_sender, file_storage=file_storage)
 
     db.init_app(app)

@@ -23,7 +23,7 @@ def test_missing_token_answers_401(client):
 
 def test_token_signed_with_another_key_answers_401(client, headers):
     claims = jwt.decode(headers["Authorization"].split()[1], options={"verify_signature": False})
-    token = jwt.encode(claims, "another-key-" * 4)
+    token = jwt.encode(claims, jwt.Key.load("another-key-" * 4, "HS256"))
 
     assert client.get("/auth/user", headers={"Authorization": f"Bearer {token}"}).status_code == 401
 
