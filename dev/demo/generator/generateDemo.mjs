@@ -1,4 +1,5 @@
 import {writeFile} from 'node:fs/promises';
+import {writeImages} from './images.mjs';
 import {buildProducts} from './products.mjs';
 import {STORES} from './stores.mjs';
 import {
@@ -32,4 +33,5 @@ await writeFile(
   new URL('logins.json', DEMO_DIRECTORY),
   `${JSON.stringify(buildLogins(), null, 2)}\n`,
 );
+await writeImages(products, new URL('images/', DEMO_DIRECTORY));
 console.log(`Generated ${products.length} products in dev/demo/.`);
