@@ -10,9 +10,12 @@ from sqlalchemy import (
     SmallInteger,
     Text,
     UniqueConstraint,
+    column,
+    func,
+    text,
     true,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB, TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ferrule.accounts.models import TradeAccount
@@ -30,6 +33,10 @@ from ferrule.database import (
 
 # The default sales_rank. It sorts after every ranked product, and keeps keysets free of nulls.
 UNRANKED = 1_000_000_000
+
+IS_ACTIVE = text("active")
+# In kB. Every search scans a GIN index's pending list, which by default grows to 4 MB.
+GIN_OPTIONS = {"gin_pending_list_limit": 256}
 
 
 class CableType(StrEnum):
@@ -61,6 +68,9 @@ class Category(Base):
     name: Mapped[str]
     parent_id: Mapped[BigId | None] = mapped_column(ForeignKey("categories.id"))
     sort: Mapped[int] = mapped_column(server_default="0")
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR, Computed("build_category_vector(name)", persisted=True), deferred=True
+    )
 
 
 class Product(Base):
@@ -85,6 +95,26 @@ class Product(Base):
             name="specs_are_key_value_pairs",
         ),
         Index("ix_products_normalized_barcodes", "normalized_barcodes", postgresql_using="gin"),
+        Index("ix_products_by_sales_rank", "sales_rank", "id", postgresql_where=IS_ACTIVE),
+        Index(
+            "ix_products_by_category", "category_id", "sales_rank", "id", postgresql_where=IS_ACTIVE
+        ),
+        Index("ix_products_upper_code", text("upper(code)")),
+        Index(
+            "ix_products_search_vector",
+            "search_vector",
+            postgresql_using="gin",
+            postgresql_where=IS_ACTIVE,
+            postgresql_with=GIN_OPTIONS,
+        ),
+        Index(
+            "ix_products_normalized_code",
+            func.normalize_product_code(column("code")).label("normalized_code"),
+            postgresql_ops={"normalized_code": "gin_trgm_ops"},
+            postgresql_using="gin",
+            postgresql_where=IS_ACTIVE,
+            postgresql_with=GIN_OPTIONS,
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -114,6 +144,11 @@ class Product(Base):
     # Metres in one unit: 1 for cable that is cut to length.
     length_m: Mapped[Decimal | None] = mapped_column(Numeric(8, 2))
     updated_at: Mapped[TimestampNow]
+    search_vector: Mapped[str] = mapped_column(
+        TSVECTOR,
+        Computed("build_product_vector(code, name, brand, specs)", persisted=True),
+        deferred=True,
+    )
 
 
 class AccountPrice(Base):
