@@ -9,12 +9,11 @@ from ferrule.catalogue.models import Category, Product
 from ferrule.catalogue.summaries import (
     PRODUCT_COLUMNS,
     SELECT_PRODUCT_SUMMARIES,
-    AnyRow,
     AnySelect,
     Rows,
     build_barcode_condition,
 )
-from ferrule.database import db
+from ferrule.database import AnyRow, db
 from ferrule.errors import NotFoundError
 from ferrule.search.service import SearchResult, search_products
 from ferrule.stores.models import StockLevel

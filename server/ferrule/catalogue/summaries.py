@@ -3,15 +3,15 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Row, Select, bindparam, func, select
+from sqlalchemy import BigInteger, ColumnElement, Select, bindparam, func, select
 from sqlalchemy.dialects.postgresql import array
 
 from ferrule.catalogue.models import Product
 from ferrule.catalogue.pricing import ACCOUNT_PRICE
+from ferrule.database import AnyRow
 from ferrule.stores.models import StockLevel
 
 AnySelect = Select[*tuple[Any, ...]]
-AnyRow = Row[*tuple[Any, ...]]
 Rows = Sequence[AnyRow]
 
 STOCK_QTY = (
