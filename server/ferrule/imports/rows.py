@@ -1,6 +1,7 @@
 """Turns a CSV file into typed rows, collecting its errors by row and column."""
 
 from collections.abc import Iterator, Sequence
+from functools import lru_cache, partial
 from typing import Any, TextIO
 
 from ferrule.imports import csv_file
@@ -15,6 +16,8 @@ from ferrule.imports.errors import (
 )
 from ferrule.imports.header import HEADER_SEARCH_LINE_COUNT, find_header_index, parse_header
 
+# Per column. Categories, units, brands and store codes repeat from row to row.
+_CACHED_CELL_COUNT = 512
 # What databases and people write for "no value".
 _BLANK_MARKERS = frozenset({"", "NULL", "null", "\\N", "N/A", "n/a"})
 _SPREADSHEET_ERRORS = frozenset(
@@ -38,6 +41,10 @@ class RowReader:
         self._named_cell_count = max(
             index + 1 for index, name in enumerate(self._header.cells) if name.strip()
         )
+        self._parsers = [
+            (index, column, lru_cache(_CACHED_CELL_COUNT)(partial(_parse_cell, column)))
+            for index, column in self._header.columns_by_index.items()
+        ]
         self._errors: list[RowError] = []
         self.columns = list(self._header.columns_by_index.values())
         self.ignored_column_names = self._header.ignored_names
@@ -72,10 +79,10 @@ class RowReader:
             return row
         # Excel leaves out blank cells at the end of a row.
         cells += [""] * -excess_cell_count
-        for index, column in self._header.columns_by_index.items():
+        for index, column, parse_cell in self._parsers:
             text = cells[index].strip()
             try:
-                row.append(_parse_cell(text, column))
+                row.append(parse_cell(text))
             except CellError as error:
                 is_quotable = text and not column.cell_type.is_secret
                 message = f"{quote_value(text)} {error}." if is_quotable else f"{error}."
@@ -83,7 +90,7 @@ class RowReader:
         return row
 
 
-def _parse_cell(text: str, column: Column) -> Any:
+def _parse_cell(column: Column, text: str) -> Any:
     needs_value = column.is_required and not column.allows_blank
     if text in _BLANK_MARKERS or (text == "-" and not needs_value):
         if needs_value:
