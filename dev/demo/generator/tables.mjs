@@ -11,6 +11,8 @@ const MINIMUM_DISCOUNTED_PRICE = '0.50';
 const UNKNOWN_STOCK_SHARE = 0.08;
 const ZERO_STOCK_SHARE = 0.15;
 const LOW_STOCK_SHARE = 0.27;
+// No branch runs low on products with this sales rank or better.
+const ALWAYS_STOCKED_RANK = 4;
 
 export const buildProductRows = products =>
   products.map(product => ({
@@ -68,7 +70,10 @@ export const buildPriceRows = products =>
 
 /** Returns null where the branch has reported no stock figure. */
 const getStockQuantity = (store, product) => {
-  const level = getRandomFraction('stockLevel', store.code, product.code);
+  const level =
+    product.salesRank <= ALWAYS_STOCKED_RANK
+      ? 1
+      : getRandomFraction('stockLevel', store.code, product.code);
   const scale = getRandomFraction('stockScale', store.code, product.code);
   if (level < UNKNOWN_STOCK_SHARE) {
     return null;

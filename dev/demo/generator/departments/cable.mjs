@@ -293,7 +293,7 @@ export default {
       name: 'Fire Resistant Cable {cores} Core and Earth {sizeLabel} {colourName} {pack}',
       description:
         'Standard-grade, screened, low smoke cable for fire alarm and emergency lighting circuits.',
-      cutImage: 'flex {colour} 2',
+      cutImage: 'fireCable {colour} {cores}',
       Standard: 'BS 7629-1',
       'Fire rating': 'PH30',
       variants: combineVariants(
@@ -301,7 +301,6 @@ export default {
           ...listCables({1.5: 0.98, 2.5: 1.42}, [createDrum(100)], {cores: 2}),
           ...listCables({1.5: 1.72}, [createDrum(100)], {
             cores: 4,
-            cutImage: 'flex {colour} 4',
           }),
         ],
         parseTable(`

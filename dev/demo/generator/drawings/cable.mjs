@@ -16,8 +16,8 @@ const CORE_COLOURS = {
   5: ['brown', 'black', 'grey', 'blue', 'earth'],
 };
 
-// Armoured cable to BS 5467 has a green and yellow core only in its 5 core form.
-const ARMOURED_CORE_COLOURS = {
+// Armoured and fire resistant cables have no green and yellow core below 5 cores.
+const POWER_CORE_COLOURS = {
   ...CORE_COLOURS,
   3: ['brown', 'black', 'grey'],
   4: ['brown', 'black', 'grey', 'blue'],
@@ -68,9 +68,19 @@ export const drawFlex = (colour, coreCount) =>
     drawRod(0, 80, 116, 40, 8, colour),
   ]);
 
+export const drawFireCable = (colour, coreCount) =>
+  rotateShapes(-38, [
+    drawCores(
+      POWER_CORE_COLOURS[coreCount].toSpliced(coreCount / 2, 0, 'copper'),
+      12,
+    ),
+    drawRod(90, 83, 28, 34, 3, 'steel'),
+    drawRod(0, 80, 104, 40, 8, colour),
+  ]);
+
 export const drawArmoured = coreCount =>
   rotateShapes(-38, [
-    drawCores(ARMOURED_CORE_COLOURS[coreCount], 12),
+    drawCores(POWER_CORE_COLOURS[coreCount], 12),
     drawRod(80, 81, 42, 38, 5, 'black'),
     repeatShapes(8, 0, 5.8, drawWire('M60 82l44 -3.5', 'steel', 4.4)),
     drawRod(-4, 73, 76, 54, 8, 'black'),

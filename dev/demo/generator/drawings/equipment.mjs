@@ -123,11 +123,14 @@ export const drawIndustrialSocket = colour => [
   drawCircle(100, 118, 49, colour),
   drawCircle(100, 118, 39, 'ink'),
   drawCircle(100, 118, 33, 'pale'),
-  [
-    [84, 108, 6.5],
-    [116, 108, 6.5],
-    [100, 136, 8],
-  ].map(([x, y, radius]) => drawCircle(x, y, radius, 'ink')),
+  drawCircle(100, 137, 7.5, 'ink'),
+  // Red is the 400 V connector, which has three phases and a neutral.
+  (colour === 'red' ? [72, 144, 216, 288] : [120, 240]).map(degrees =>
+    transformShapes(
+      `rotate(${degrees} 100 118)`,
+      drawCircle(100, 137, 6, 'ink'),
+    ),
+  ),
 ];
 
 export const drawRotaryIsolator = () => [
