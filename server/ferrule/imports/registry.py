@@ -7,6 +7,7 @@ from ferrule.imports.kinds import (
     stock,
     store_hours,
     stores,
+    synonyms,
 )
 
 KINDS = {
@@ -18,5 +19,6 @@ KINDS = {
         store_hours.KIND,
         prices.KIND,
         stock.KIND,
+        synonyms.KIND,
     )
 }

@@ -4,6 +4,7 @@ from sqlalchemy import func, select
 from ferrule.catalogue.models import Category, Product
 from ferrule.database import db
 from ferrule.imports.service import import_file
+from tests.support import run_in_parallel
 
 HEADER = "code,name,category,unit,list_price"
 ROW = "A,Socket,Wiring,each,1"
@@ -68,3 +69,13 @@ def test_progress_reaches_file_size(write_csv):
     import_file("products", path, is_dry_run=True, on_progress=byte_counts.append)
 
     assert byte_counts[-1] == path.stat().st_size
+
+
+def test_parallel_imports_add_each_row_once(app, write_csv):
+    path = write_csv(HEADER, ROW)
+
+    def count_added_rows(index):
+        with app.app_context():
+            return import_file("products", path).counts.added
+
+    assert sorted(run_in_parallel(count_added_rows, 4)) == [0, 0, 0, 1]
