@@ -50,20 +50,26 @@ class RowReader:
         self.ignored_column_names = self._header.ignored_names
 
     def __iter__(self) -> Iterator[list[Any]]:
-        row_count = 0
+        previous_cell_count = 0
+        cut_off_row_number = None
         for row_number, cells in self._records:
             # Paged reports repeat their header.
             if not any(map(str.strip, cells)) or cells == self._header.cells:
                 continue
-            row_count += 1
+            is_short = len(cells) < min(previous_cell_count, self._named_cell_count)
+            cut_off_row_number = row_number if is_short else None
+            previous_cell_count = len(cells)
             row = self._parse_row(row_number, cells)
             if not self._errors:
                 yield row
             elif len(self._errors) >= MAX_REPORTED_ERRORS:
-                break
+                raise InvalidRowsError(self._errors)
+        if cut_off_row_number:
+            message = "has fewer cells than the row above, so the file may have been cut off."
+            self._errors.append(RowError(cut_off_row_number, None, message))
         if self._errors:
             raise InvalidRowsError(self._errors)
-        if row_count == 0:
+        if previous_cell_count == 0:
             raise ImportFileError("The file has a header but no rows.")
 
     def _parse_row(self, row_number: int, cells: list[str]) -> list[Any]:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from pathlib import Path
 
 import sqlalchemy as sa
-from sqlalchemy.exc import DataError, IntegrityError
+from sqlalchemy.exc import DataError, IntegrityError, OperationalError
 
 from ferrule.database import db
 from ferrule.imports import checks
@@ -40,9 +40,9 @@ def import_file(
         if not is_dry_run:
             db.session.commit()
         return summary
-    except (IntegrityError, DataError) as error:
+    except (IntegrityError, DataError, OperationalError) as error:
         reason = str(error.orig).splitlines()[0]
-        raise ImportFileError(f"The database refused the file: {reason}") from error
+        raise ImportFileError(f"Database error: {reason}") from error
     finally:
         db.session.rollback()
 

@@ -85,5 +85,5 @@ def test_error_does_not_quote_link_code(run_import):
 
 
 def test_account_numbers_that_are_typed_alike_are_refused(run_import):
-    with pytest.raises(ImportFileError, match="The database refused the file"):
+    with pytest.raises(ImportFileError, match="Database error: duplicate key"):
         run_import("accounts", HEADER, "A-1,Calder,500,0", "A1,Wharfe,500,0")

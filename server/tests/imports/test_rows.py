@@ -117,6 +117,7 @@ def test_reading_stops_after_fifty_errors(read_rows):
         ("code,name,list_price,description\nA,Board,£1,234.50,\n", "Row 2: has more cells"),
         ("code,name,list_price,\nA,Board,£1,234.50\n", "Row 2: has more cells"),
         (f'{HEADER}A,"Socket,1\nB,Switch,2\n', "Row 2: has a quote mark"),
+        ("code,name,list_price,description\nA,Fan,125,x\nB,Fan,12", "Row 3: .* cut off"),
         (b"PK\x03\x04\x81\x8d\x00", "not CSV text"),
         pytest.param(HEADER + "x" * 100_001, "longer than 100,000", id="long-line"),
         pytest.param(
