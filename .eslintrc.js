@@ -21,7 +21,10 @@ module.exports = {
   plugins: ['import'],
   ignorePatterns: ['android/', 'ios/', 'build/', 'server/', 'coverage/'],
   env: {es2022: true},
-  settings: {'import/resolver': {'babel-module': {alias}}},
+  settings: {
+    'import/ignore': ['node_modules'],
+    'import/resolver': {'babel-module': {alias}},
+  },
   rules: {
     curly: 'error',
     'no-undef': 'error',
@@ -111,7 +114,11 @@ module.exports = {
     {files: ['*.js', '*.mjs'], excludedFiles: ['src/**'], env: {node: true}},
     {files: ['test/**'], env: {jest: true}},
     {
-      files: ['dev/preview/**', 'test/acceptance/**', 'test/screenshots/**'],
+      files: [
+        'dev/preview/**',
+        'test/{acceptance,benchmarks,screenshots}/**',
+        'test/support/browser/**',
+      ],
       env: {browser: true},
     },
   ],

@@ -1,0 +1,77 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useState} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
+import useColors from '~hooks/useColors';
+import useFieldReveal from '~hooks/useFieldReveal';
+import {inputStyles} from '~theme/inputStyles';
+import {spacing} from '~theme/metrics';
+import ChoiceSheet from './ChoiceSheet';
+import Icon from './Icon';
+import LabelledField from './LabelledField';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A field whose `options`, `{value, label, description?}`, open in a sheet. */
+const SelectField = ({
+  label,
+  options,
+  value,
+  onChange,
+  placeholder = 'Choose',
+  error,
+  hint,
+  style,
+}) => {
+  const colors = useColors();
+  const [isOpen, setIsOpen] = useState(false);
+  const {fieldRef} = useFieldReveal(error);
+  const selectedOption = options.find(option => option.value === value);
+  const displayText = selectedOption?.label ?? placeholder;
+
+  const openSheet = () => {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  };
+
+  return (
+    <LabelledField
+      ref={fieldRef}
+      label={label}
+      error={error}
+      hint={hint}
+      style={style}>
+      <Touchable
+        aria-label={`${label}, ${displayText}`}
+        onPress={openSheet}
+        style={[
+          inputStyles.box,
+          {
+            backgroundColor: colors.surface,
+            borderColor: error ? colors.error : colors.inputBorder,
+          },
+        ]}>
+        <Text
+          variant="input"
+          color={selectedOption ? 'text' : 'textSecondary'}
+          style={styles.value}>
+          {displayText}
+        </Text>
+        <Icon glyph={ChevronDown} color="textSecondary" />
+      </Touchable>
+      <ChoiceSheet
+        isOpen={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
+    </LabelledField>
+  );
+};
+
+const styles = StyleSheet.create({
+  value: {flex: 1, paddingVertical: spacing.small},
+});
+
+export default SelectField;

@@ -1,0 +1,5 @@
+import {createContext} from 'react';
+
+const AdaptersContext = createContext(null);
+
+export default AdaptersContext;

@@ -1,0 +1,5 @@
+import {createContext} from 'react';
+
+const DialogContext = createContext(null);
+
+export default DialogContext;

@@ -1,0 +1,5 @@
+import {createContext} from 'react';
+
+const SessionContext = createContext(null);
+
+export default SessionContext;

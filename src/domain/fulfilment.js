@@ -1,0 +1,83 @@
+import Joi from 'joi';
+import {validateForm} from './validateForm';
+
+export const MAX_ADDRESS_LENGTH = 300;
+export const MAX_PO_LENGTH = 40;
+export const MAX_NOTES_LENGTH = 500;
+
+/** The form that the cart and quote acceptance share. */
+export const EMPTY_FULFILMENT = {
+  fulfilment: 'collection',
+  storeId: null,
+  address: '',
+  postcode: '',
+  contactPhone: '',
+  poRef: '',
+  notes: '',
+};
+
+const UK_POSTCODE = /^([A-Z]{1,2}\d[A-Z\d]?)\s*(\d[A-Z]{2})$/;
+const PHONE_NUMBER = /^\+?([\s().-]*\d){10,15}$/;
+
+const createOptionalText = maxLength =>
+  Joi.string()
+    .trim()
+    .allow('')
+    .max(maxLength)
+    .messages({'*': `Use ${maxLength} characters or fewer`});
+
+const REFERENCE_KEYS = {
+  fulfilment: Joi.string(),
+  poRef: createOptionalText(MAX_PO_LENGTH),
+  notes: createOptionalText(MAX_NOTES_LENGTH),
+};
+
+const SCHEMAS = {
+  collection: Joi.object({
+    ...REFERENCE_KEYS,
+    storeId: Joi.string().messages({'*': 'Choose a branch to collect from'}),
+  }),
+  delivery: Joi.object({
+    ...REFERENCE_KEYS,
+    address: Joi.string()
+      .trim()
+      .max(MAX_ADDRESS_LENGTH)
+      .messages({
+        'string.empty': 'Enter the site address',
+        'string.max': `Use ${MAX_ADDRESS_LENGTH} characters or fewer`,
+      }),
+    postcode: Joi.string()
+      .trim()
+      .uppercase()
+      .replace(UK_POSTCODE, '$1 $2')
+      .pattern(UK_POSTCODE)
+      .messages({'*': 'Enter a full postcode, like LS11 5AB'}),
+    contactPhone: Joi.string()
+      .trim()
+      .pattern(PHONE_NUMBER)
+      .messages({'*': 'Enter a phone number that the driver can ring'}),
+  }),
+};
+
+/** Returns `errors` by field name, or else the order request's `fields`. */
+export const validateFulfilment = form => {
+  const {values, errors} = validateForm(SCHEMAS[form.fulfilment], form);
+  if (errors) {
+    return {errors};
+  }
+  const {address, postcode, contactPhone, ...fields} = values;
+  return {
+    fields:
+      form.fulfilment === 'delivery'
+        ? {...fields, deliveryAddress: {address, postcode, contactPhone}}
+        : fields,
+  };
+};
+
+/** Maps a 422's dotted paths, such as deliveryAddress.postcode, to the form. */
+export const getFulfilmentErrors = apiFields =>
+  Object.fromEntries(
+    Object.entries(apiFields)
+      .map(([path, message]) => [path.split('.').pop(), message])
+      .filter(([name]) => name in EMPTY_FULFILMENT),
+  );
