@@ -1,0 +1,52 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import {useCallback, useMemo, useRef} from 'react';
+
+/** Screens stay mounted, so a stale query is refetched when one regains focus. */
+const useRefetchOnFocus = queryKey => {
+  const queryClient = useQueryClient();
+  const queryKeyRef = useRef(queryKey);
+  queryKeyRef.current = queryKey;
+
+  useFocusEffect(
+    useCallback(() => {
+      queryClient.refetchQueries(
+        {
+          queryKey: queryKeyRef.current,
+          exact: true,
+          stale: true,
+          type: 'active',
+        },
+        {cancelRefetch: false},
+      );
+    }, [queryClient]),
+  );
+};
+
+/** useQuery for data that a screen shows. */
+export const useScreenQuery = options => {
+  useRefetchOnFocus(options.queryKey);
+  return useQuery(options);
+};
+
+/**
+ * useInfiniteQuery for a route that returns `{items, nextCursor}`. `queryFn`
+ * receives the cursor as `pageParam`. Returns `{query, items}`.
+ */
+export const usePagedQuery = options => {
+  useRefetchOnFocus(options.queryKey);
+  const query = useInfiniteQuery({
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    ...options,
+  });
+  const items = useMemo(
+    () => query.data?.pages.flatMap(page => page.items) ?? [],
+    [query.data],
+  );
+  return {query, items};
+};

@@ -1,0 +1,50 @@
+import {useMutation} from '@tanstack/react-query';
+import {deleteSession, deleteUser} from '~services/authService';
+import useDialog from './useDialog';
+import useSession from './useSession';
+
+/** Returns the confirmed actions that end or delete the user's sign-in. */
+const useSignOut = () => {
+  const {user, manager} = useSession();
+  const {showConfirmation, showMessage} = useDialog();
+
+  const deletion = useMutation({
+    mutationFn: async () => {
+      await deleteUser(manager.api);
+      await manager.eraseUser(user.id);
+    },
+    onError: ({message}) =>
+      showMessage({title: "Couldn't delete your sign-in", message}),
+  });
+
+  const confirmSignOut = async () => {
+    const isConfirmed = await showConfirmation({
+      title: 'Sign out?',
+      message:
+        'Your prices, orders and account figures will be removed from this phone.',
+      confirmLabel: 'Sign out',
+    });
+    if (isConfirmed) {
+      const ending = manager.endSession();
+      // Signing out works offline: the token is then deleted but not revoked.
+      deleteSession(manager.api).catch(() => {});
+      await ending;
+    }
+  };
+
+  const confirmDeletion = async () => {
+    const isConfirmed = await showConfirmation({
+      title: 'Delete your sign-in?',
+      message: `This removes ${user.email} and your lists for good. Your firm's trade account and its orders are kept.`,
+      confirmLabel: 'Delete my sign-in',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      deletion.mutate();
+    }
+  };
+
+  return {confirmSignOut, confirmDeletion, isDeleting: deletion.isPending};
+};
+
+export default useSignOut;

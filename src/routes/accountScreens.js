@@ -1,0 +1,5 @@
+import AccountScreen from '~screens/account/AccountScreen';
+
+export const accountScreens = {Account: AccountScreen};
+
+export const orderingScreens = {};

@@ -1,0 +1,3 @@
+export const billingScreens = {};
+
+export const billingRootScreens = {};

@@ -1,0 +1,3 @@
+export const catalogueScreens = {};
+
+export const productScreens = {};

@@ -1,0 +1,3 @@
+export const listScreens = {};
+
+export const listRootScreens = {};

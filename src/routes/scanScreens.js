@@ -1,0 +1,3 @@
+export const scanScreens = {};
+
+export const scanRootScreens = {};
