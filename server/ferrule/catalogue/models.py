@@ -99,6 +99,12 @@ class Product(Base):
         Index(
             "ix_products_by_category", "category_id", "sales_rank", "id", postgresql_where=IS_ACTIVE
         ),
+        Index(
+            "ix_products_cables",
+            "cable_type",
+            "cable_size_mm2",
+            postgresql_where=text("cable_type IS NOT NULL"),
+        ),
         Index("ix_products_upper_code", text("upper(code)")),
         Index(
             "ix_products_search_vector",

@@ -1,4 +1,5 @@
 from enum import StrEnum
+from uuid import UUID
 
 from sqlalchemy import CheckConstraint, Text, true
 from sqlalchemy.orm import Mapped, mapped_column
@@ -36,6 +37,14 @@ class SearchSynonym(Base):
     replacement: Mapped[str] = mapped_column(primary_key=True)
     relation: Mapped[str] = mapped_column(server_default=SynonymRelation.ONE_WAY.value)
     active: Mapped[bool] = mapped_column(server_default=true())
+
+
+class SearchSynonymsVersion(Base):
+    """One row, which a trigger changes on every write to the synonyms, to invalidate caches."""
+
+    __tablename__ = "search_synonyms_version"
+
+    version: Mapped[UUID] = mapped_column(primary_key=True)
 
 
 class SearchWord(Base):

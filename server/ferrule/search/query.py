@@ -6,9 +6,9 @@ from dataclasses import dataclass
 from sqlalchemy import Text, bindparam, func, select
 
 from ferrule.database import db
+from ferrule.search.models import SearchSynonymsVersion
 from ferrule.search.sizes import list_size_alternatives
 from ferrule.search.thesaurus import (
-    SYNONYMS_VERSION,
     Alternative,
     Phrase,
     Thesaurus,
@@ -30,7 +30,7 @@ SEARCH_TEXT = bindparam("text", type_=Text)
 SELECT_NORMALIZED_TEXT = select(
     func.normalize_search_text(SEARCH_TEXT),
     func.normalize_product_code(SEARCH_TEXT),
-    SYNONYMS_VERSION,
+    select(SearchSynonymsVersion.version).scalar_subquery(),
 )
 
 
@@ -70,17 +70,19 @@ def build_term(phrase: Phrase, thesaurus: Thesaurus) -> Term:
     alternatives = {Alternative(phrase), *thesaurus.get_synonyms(phrase)}
     if len(phrase) == 1:
         alternatives.update(list_size_alternatives(phrase[0]))
+    else:
+        # Each word keeps its own synonyms too: "metal box" finds "steel box".
+        alternatives.update(
+            Alternative((*phrase[:index], *synonym.phrase, *phrase[index + 1 :]), synonym.is_exact)
+            for index, token in enumerate(phrase)
+            for synonym in thesaurus.get_synonyms((token,))
+        )
     return Term(phrase, sorted(alternatives))
 
 
 def build_tsqueries(query: SearchQuery) -> dict[str, str]:
     """Return the parameters of the ranking statement. The weights are build_product_vector's."""
-    # A short word is a prefix only while it is the one being typed.
-    prefixes = {
-        token
-        for token in query.tokens
-        if token.isalpha() and (len(token) >= MIN_PREFIX_LENGTH or token == query.tokens[-1])
-    }
+    prefixes = {token for token in query.tokens if is_prefix(token, query)}
 
     def format_anywhere(token: str) -> str:
         return f"{token}:*" if token in prefixes else token
@@ -89,8 +91,10 @@ def build_tsqueries(query: SearchQuery) -> dict[str, str]:
         return f"{token}:*A" if token in prefixes else f"{token}:A"
 
     def format_in_name(token: str) -> str:
-        # Weight C holds the number of every size, whatever its unit.
-        return f"{token}:AB" if token.replace(".", "").isdigit() else f"{token}:ABC"
+        if token.replace(".", "").isdigit():
+            # A bare number is more often a size or a rating than a length or a count.
+            return f"({token}:AB | {token}mm:ABC | {token}amp:ABC)"
+        return f"{token}:ABC"
 
     word_terms = [term for term in query.terms if term.has_word] or query.terms
     return {
@@ -110,6 +114,14 @@ def build_tsqueries(query: SearchQuery) -> dict[str, str]:
         ),
         "accessory_query": " | ".join(f"{noun}:A" for noun in list_unrequested_accessories(query)),
     }
+
+
+def is_prefix(token: str, query: SearchQuery) -> bool:
+    """A short word is a prefix only while it is being typed, and not if it is shorthand: "cu"."""
+    return token.isalpha() and (
+        len(token) >= MIN_PREFIX_LENGTH
+        or (token == query.tokens[-1] and (token,) not in query.thesaurus.links)
+    )
 
 
 def format_alternatives(

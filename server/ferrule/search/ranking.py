@@ -39,8 +39,8 @@ INEXACT_PENALTY = 2
 OTHER_CATEGORY_PENALTY = 1
 EXACT_CODE_PENALTY = -1
 
-# Searches that are only sizes and ratings: "6a" must not find the code MCB16A.
-SIZE_TOKEN_PATTERN = re.compile(r"\d{1,3}|\d+[.a-z].*|.curve")
+# The tokens of one size or rating, which is never a partial code: "6a" must not find MCB16A.
+SIZE_PATTERN = re.compile(r"(.curve )?(\d{1,3}|\d+[.a-z]\S*)")
 MIN_PARTIAL_CODE_LENGTH = 3
 
 
@@ -129,7 +129,7 @@ def find_by_identifier(query: SearchQuery, request: CatalogueRequest) -> Rows:
     is_partial_code = (
         " " not in query.text
         and len(query.code) >= MIN_PARTIAL_CODE_LENGTH
-        and not all(map(SIZE_TOKEN_PATTERN.fullmatch, query.tokens))
+        and not SIZE_PATTERN.fullmatch(" ".join(query.tokens))
     )
     if not is_partial_code and not barcode.isdigit():
         return []

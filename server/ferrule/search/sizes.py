@@ -37,10 +37,7 @@ def list_unit_alternatives(number: str, unit: str) -> list[Alternative]:
             Alternative((f"{(Decimal(number) * factor).normalize():f}{other_unit}",))
         )
     match unit:
-        case "":
-            # A bare number is more often a size or a rating than a length or a count.
-            alternatives += [Alternative((f"{number}mm",)), Alternative((f"{number}amp",))]
-        case "mm":
+        case "" | "mm":
             alternatives.append(Alternative((f"m{number}",)))
         case "w":
             alternatives.append(Alternative((f"{number}way",)))

@@ -14,8 +14,18 @@ from ferrule.search.query import SearchQuery
 
 MIN_WORD_LENGTH = 3
 MIN_LENGTH_FOR_TWO_EDITS = 6
-# Each rewrite costs the caller two statements.
-MAX_SPELLING_REWRITES = 4
+# These bound the number of rewrites, each of which costs up to four statements.
+MAX_JOINED_PAIRS = 6
+MAX_RESPELLINGS = 4
+MAX_SINGLE_OMISSIONS = 3
+
+# Words that people add and catalogues often omit. None names a type of product or a rating.
+DESCRIPTORS = frozenset((
+    "black", "blue", "brass", "brown", "cable", "chrome", "domestic", "drum", "electric",
+    "electrical", "fitting", "flat", "grey", "kit", "led", "length", "light", "lights", "metal",
+    "pack", "plastic", "pvc", "red", "reel", "roll", "round", "square", "standard", "steel", "unit",
+    "wall", "white", "wire", "yellow",
+))  # fmt: skip
 
 SELECT_WORDS = select(func.array_agg(SearchWord.word)).where(
     (func.left(SearchWord.word, 1) == any_(bindparam("initials", type_=ARRAY(Text))))
@@ -28,21 +38,35 @@ def generate_rewrites(query: SearchQuery) -> Iterator[str]:
     text = query.text.lower()
     vocabulary = load_vocabulary(query)
 
-    for first, second in pairwise(query.tokens):
+    for first, second in islice(pairwise(query.tokens), MAX_JOINED_PAIRS):
         if first + second in vocabulary:
             yield re.sub(rf"\b{first}\W+(?={second})", first, text)
 
     unknown_words = find_unknown_words(query, vocabulary)
-    if not unknown_words:
-        return
-    # A word with no correction is left out, as is a brand that the supplier does not stock.
-    corrections = [list_corrections(word, vocabulary) or [""] for word in unknown_words]
-    choices = [*islice(product(*corrections), MAX_SPELLING_REWRITES), ("",) * len(unknown_words)]
-    for choice in dict.fromkeys(choices):
-        rewrite = replace_words(text, dict(zip(unknown_words, choice, strict=True)))
+    respellings = list_respellings(text, unknown_words, vocabulary)
+    # An unknown word may be a brand that the supplier does not stock.
+    shortened = [replace_words(text, dict.fromkeys(unknown_words, ""))]
+    shortened += list_without_descriptors(respellings[0])
+    for rewrite in dict.fromkeys(respellings + shortened):
         # Sizes alone do not say which product was meant.
-        if re.search(r"(?<![\d.a-z])[a-z]", rewrite):
+        if rewrite != text and re.search(r"(?<![\d.a-z])[a-z]", rewrite):
             yield rewrite
+
+
+def list_respellings(text: str, unknown_words: list[str], vocabulary: set[str]) -> list[str]:
+    """Return at least one text. A word that has no correction is left out."""
+    corrections = [list_corrections(word, vocabulary) or [""] for word in unknown_words]
+    return [
+        replace_words(text, dict(zip(unknown_words, choice, strict=True)))
+        for choice in islice(product(*corrections), MAX_RESPELLINGS)
+    ]
+
+
+def list_without_descriptors(text: str) -> list[str]:
+    """Leave out one descriptor at a time, the last first, and then all of them."""
+    descriptors = [word for word in reversed(text.split()) if word in DESCRIPTORS]
+    omissions = [*([word] for word in descriptors[:MAX_SINGLE_OMISSIONS]), descriptors]
+    return [replace_words(text, dict.fromkeys(words, "")) for words in omissions]
 
 
 def load_vocabulary(query: SearchQuery) -> set[str]:

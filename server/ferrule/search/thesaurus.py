@@ -4,8 +4,9 @@ from collections import defaultdict
 from collections.abc import Iterable, Iterator
 from functools import lru_cache
 from typing import NamedTuple
+from uuid import UUID
 
-from sqlalchemy import Text, cast, func, literal_column, select
+from sqlalchemy import func, select
 
 from ferrule.database import db
 from ferrule.search.models import SearchSynonym, SynonymRelation
@@ -19,19 +20,6 @@ class Alternative(NamedTuple):
     phrase: Phrase
     is_exact: bool = True
 
-
-# Every write gives a row a new xmin or ctid, so this changes whenever the table does.
-SYNONYMS_VERSION = (
-    select(
-        func.md5(
-            func.string_agg(
-                cast(literal_column("xmin"), Text) + cast(literal_column("ctid"), Text), ""
-            )
-        )
-    )
-    .select_from(SearchSynonym)
-    .scalar_subquery()
-)
 
 SELECT_SYNONYMS = select(
     func.normalize_search_text(SearchSynonym.term),
@@ -74,8 +62,8 @@ class Thesaurus:
 
 
 @lru_cache(maxsize=1)
-def load_thesaurus(version: str | None) -> Thesaurus:
-    """`version` is the value of SYNONYMS_VERSION, and serves only as the cache key."""
+def load_thesaurus(version: UUID) -> Thesaurus:
+    """`version` is that of SearchSynonymsVersion, and serves only as the cache key."""
     return Thesaurus(
         (tuple(term.split()), tuple(replacement.split()), relation)
         for term, replacement, relation in db.session.execute(SELECT_SYNONYMS)

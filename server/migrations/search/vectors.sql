@@ -10,8 +10,9 @@ CREATE FUNCTION public.derive_search_tokens(name_tokens text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
 DECLARE
     -- On these, a number without a unit is in millimetres.
-    is_sized CONSTANT boolean :=
-        name_tokens LIKE ANY ('{%cable%,%flex%,%swa%,%andearth%,%gland%,%conduit%}');
+    is_sized CONSTANT boolean := name_tokens LIKE ANY (
+        '{%cable%,%flex%,%swa%,%armo%,%nyy%,%h07%,%core%,%andearth%,%gland%,%conduit%}'
+    );
     token text;
     previous_token text := '';
     number text;
@@ -24,7 +25,8 @@ BEGIN
             result := concat_ws(' ', result, left(token, 1), 'curve');
         ELSIF token LIKE 'type_' THEN
             result := concat_ws(' ', result, 'type', right(token, 1));
-        ELSIF ascii(token) <= ascii('9') THEN
+        -- Not the breaking capacity, or "rcbo 6" would find every 6kA device.
+        ELSIF ascii(token) <= ascii('9') AND token NOT LIKE '%ka' THEN
             number := rtrim(token, 'abcdefghijklmnopqrstuvwxyz');
             unit := substr(token, length(number) + 1);
             sizes := string_to_array(number, 'x');

@@ -13,6 +13,22 @@ down_revision = "0001"
 DATA_DIRECTORY = Path(__file__).parent.parent / "search"
 IS_ACTIVE = sa.text("active")
 
+# SECURITY DEFINER, so that the back-office role needs no privilege on the version table.
+SYNONYMS_VERSION_TRIGGER = """
+INSERT INTO search_synonyms_version VALUES (gen_random_uuid());
+
+CREATE FUNCTION update_search_synonyms_version() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = pg_catalog, pg_temp AS $$
+BEGIN
+    UPDATE public.search_synonyms_version SET version = gen_random_uuid();
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER update_search_synonyms_version
+AFTER INSERT OR UPDATE OR DELETE OR TRUNCATE ON search_synonyms
+EXECUTE FUNCTION update_search_synonyms_version();
+"""
+
 
 def execute_script(file_name: str) -> None:
     script = (DATA_DIRECTORY / file_name).read_text(encoding="utf-8")
@@ -34,6 +50,12 @@ def create_product_indexes() -> None:
         "products",
         ["category_id", "sales_rank", "id"],
         postgresql_where=IS_ACTIVE,
+    )
+    op.create_index(
+        "ix_products_cables",
+        "products",
+        ["cable_type", "cable_size_mm2"],
+        postgresql_where=sa.text("cable_type IS NOT NULL"),
     )
     op.create_index("ix_products_upper_code", "products", [sa.text("upper(code)")])
     op.create_index(
@@ -74,6 +96,8 @@ def create_synonyms() -> None:
     )
     with (DATA_DIRECTORY / "synonyms.csv").open(encoding="utf-8", newline="") as file:
         op.bulk_insert(table, list(csv.DictReader(file)))
+    op.create_table("search_synonyms_version", sa.Column("version", sa.Uuid(), primary_key=True))
+    op.execute(SYNONYMS_VERSION_TRIGGER)
 
 
 def upgrade() -> None:
@@ -89,13 +113,15 @@ def upgrade() -> None:
 
 
 def downgrade() -> None:
-    op.execute("DROP TABLE search_synonyms, search_words CASCADE")
     op.execute(
-        "DROP INDEX ix_products_by_sales_rank, ix_products_by_category, ix_products_upper_code"
+        "DROP INDEX ix_products_by_sales_rank, ix_products_by_category, ix_products_cables,"
+        " ix_products_upper_code"
     )
     # CASCADE drops the triggers, the vector columns and the other indexes.
     op.execute(
-        "DROP FUNCTION update_search_words, extract_search_words, build_category_vector,"
+        "DROP FUNCTION update_search_synonyms_version, update_search_words,"
+        " delete_unused_search_words, extract_search_words, build_category_vector,"
         " build_product_vector, extract_spec_tokens, derive_search_tokens, build_weighted_vector,"
         " normalize_product_code, normalize_search_text, split_search_text CASCADE"
     )
+    op.execute("DROP TABLE search_synonyms, search_synonyms_version, search_words")
