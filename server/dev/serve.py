@@ -10,15 +10,17 @@ from types import FrameType
 import click
 import flask_migrate
 from flask import Flask
-from sqlalchemy import or_, select
+from sqlalchemy import delete, or_, select
 from werkzeug.serving import make_server
 
 from dev.app import create_app
 from dev.databases import create_database_if_absent, create_temporary_database, get_database_url
 from dev.demo import load_demo
+from dev.job_timer import start_job_timer
 from ferrule.accounts.models import TradeAccount
 from ferrule.catalogue.models import Product
 from ferrule.database import db
+from ferrule.notifications.models import PendingMail
 
 STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
@@ -49,6 +51,7 @@ def run_server(app: Flask) -> None:
     with app.app_context():
         flask_migrate.upgrade()
         load_demo_once()
+    start_job_timer(app)
     server = make_server("127.0.0.1", int(os.environ.get("API_PORT") or 8000), app, threaded=True)
     print(f"API listening on http://127.0.0.1:{server.port}", flush=True)
     server.serve_forever()
@@ -67,6 +70,8 @@ def load_demo_once() -> None:
         db.session.rollback()
         flask_migrate.downgrade(revision="base")
         raise
+    db.session.execute(delete(PendingMail))
+    db.session.commit()
 
 
 if __name__ == "__main__":

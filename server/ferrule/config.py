@@ -18,6 +18,8 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "SQLALCHEMY_ENGINE_OPTIONS": {
         # Replaces connections that a database restart has closed.
         "pool_pre_ping": True,
+        "pool_size": 8,
+        "max_overflow": 2,
         "pool_timeout": 5,
         # Parameters hold emails and addresses, which must not reach the logs.
         "hide_parameters": True,

@@ -5,6 +5,7 @@ from decimal import Decimal
 from enum import StrEnum
 from typing import Annotated, Any
 
+from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
     URL,
@@ -50,6 +51,11 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 def parse_database_url(database_url: str | URL) -> URL:
     """Name the driver, because SQLAlchemy loads psycopg 3 for a plain postgresql:// URL."""
     return make_url(database_url).set(drivername="postgresql+psycopg2")
+
+
+def init_database(app: Flask) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(app.config["DATABASE_URL"])
+    db.init_app(app)
 
 
 def build_enum_check(column_name: str, enum_class: type[StrEnum]) -> CheckConstraint:

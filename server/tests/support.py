@@ -3,6 +3,7 @@ from contextlib import contextmanager
 from contextvars import Context
 from datetime import timedelta
 from threading import Barrier
+from unittest.mock import patch
 
 from flask import has_request_context
 from flask.testing import FlaskClient
@@ -64,3 +65,8 @@ def shift_expiry(model, **duration):
     """Move `expires_at` on every row of `model`. A negative duration simulates elapsed time."""
     db.session.execute(update(model).values(expires_at=model.expires_at + timedelta(**duration)))
     db.session.commit()
+
+
+def fail_mail(outbox, error_class):
+    """Return a context manager in which sending mail raises `error_class`."""
+    return patch.object(outbox, "send_mail", side_effect=error_class)

@@ -1,3 +1,12 @@
+import gzip
+import json
+
+from sqlalchemy import make_url, text
+
+from dev.app import create_app
+from ferrule.database import db
+from tests.factories import create_store
+from tests.production.servers import LOOPBACK, find_free_port
 from tests.support import record_statements
 
 
@@ -26,3 +35,43 @@ def test_every_route_declares_its_authentication(app):
     ]
 
     assert undeclared_routes == []
+
+
+def test_wrong_method_names_the_allowed_ones(client):
+    response = client.put("/health")
+
+    assert (response.status_code, "GET" in response.allow) == (405, True)
+
+
+def test_large_response_is_compressed(client):
+    for _ in range(5):
+        create_store()
+
+    response = client.get("/stores", headers={"Accept-Encoding": "gzip"})
+
+    assert len(json.loads(gzip.decompress(response.data))["items"]) == 5
+
+
+def test_account_data_is_not_cached_by_the_phone_or_a_proxy(client, headers):
+    assert client.get("/account", headers=headers).headers["Cache-Control"] == "no-store"
+
+
+def test_api_recovers_from_closed_database_connections(client):
+    client.get("/health")
+    db.session.execute(
+        text(
+            "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND pid <> pg_backend_pid()"
+            " AND backend_type = 'client backend'"
+        )
+    )
+
+    assert client.get("/health").status_code == 200
+
+
+def test_unreachable_database_answers_503():
+    app = create_app(make_url(f"postgresql://{LOOPBACK}:{find_free_port()}/absent"))
+
+    response = app.test_client().get("/health")
+
+    assert (response.status_code, response.headers["Retry-After"]) == (503, "5")

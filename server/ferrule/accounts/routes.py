@@ -1,5 +1,3 @@
-
-
 from ferrule.accounts import service
 from ferrule.accounts.schemas import AccountSchema, LinkRequestSchema
 from ferrule.api.blueprint import Blueprint

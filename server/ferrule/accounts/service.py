@@ -58,7 +58,7 @@ def link_account(user: User, account_number: str, link_code: str, now: datetime)
     limits = [
         # By email, so that deleting the sign-in does not end the lockout.
         AttemptLimit("link_by_user", user.email, MAX_LINK_FAILURES),
-        AttemptLimit("link_by_account_number", normalize_code(account_number), MAX_LINK_FAILURES),
+        build_account_number_limit(account_number),
     ]
     reserve_attempt(limits, now)
     account = authenticate_account(account_number, link_code)
@@ -70,6 +70,10 @@ def link_account(user: User, account_number: str, link_code: str, now: datetime)
     user.account_id = account.id
     user.linked_at = user.linked_at or now
     db.session.commit()
+
+
+def build_account_number_limit(account_number: str) -> AttemptLimit:
+    return AttemptLimit("link_by_account_number", normalize_code(account_number), MAX_LINK_FAILURES)
 
 
 def authenticate_account(account_number: str, link_code: str) -> TradeAccount:

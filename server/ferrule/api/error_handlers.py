@@ -11,6 +11,7 @@ from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException, MethodNotAllowed, UnprocessableEntity
 
+from ferrule.adapters import StorageError
 from ferrule.api.schema import BaseSchema
 from ferrule.errors import ApiError, InvalidInputError, UnavailableError
 
@@ -35,6 +36,7 @@ class ErrorSchema(BaseSchema):
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(UnprocessableEntity, handle_validation_error)
+    app.register_error_handler(StorageError, handle_storage_error)
     app.register_error_handler(HTTPException, handle_http_exception)
     for error_class in (OperationalError, InterfaceError, PoolTimeoutError):
         app.register_error_handler(error_class, handle_database_error)
@@ -78,6 +80,12 @@ def handle_database_error(error: Exception) -> Response:
         )
     return handle_api_error(
         UnavailableError("unavailable", "The service is unavailable. Try again in a moment.")
+    )
+
+
+def handle_storage_error(error: StorageError) -> Response:
+    return handle_api_error(
+        UnavailableError("storage_unavailable", "That file is unavailable. Try again in a moment.")
     )
 
 

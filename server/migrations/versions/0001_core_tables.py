@@ -13,7 +13,7 @@ down_revision = None
 COLUMN_FUNCTIONS = """
 CREATE FUNCTION normalize_barcode(barcode text) RETURNS text IMMUTABLE PARALLEL SAFE
 RETURN CASE
-    WHEN btrim(barcode) ~ '^([0-9]{8}|[0-9]{12,14})$' THEN lpad(btrim(barcode), 14, '0')
+    WHEN btrim(barcode) ~ '^([0-9]{8}|[0-9]{11,14})$' THEN lpad(btrim(barcode), 14, '0')
     ELSE upper(btrim(barcode))
 END;
 

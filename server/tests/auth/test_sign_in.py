@@ -8,7 +8,7 @@ from ferrule.adapters import MailError, RecipientRefusedError
 from ferrule.auth.models import AttemptCounter, SignInCode, User
 from ferrule.database import db
 from tests.factories import create_user
-from tests.support import run_in_parallel, shift_expiry
+from tests.support import fail_mail, run_in_parallel, shift_expiry
 
 EMAIL = "sam@example.com"
 
@@ -27,13 +27,6 @@ def read_code(outbox):
 
 def build_wrong_code(code):
     return f"{(int(code) + 1) % 1_000_000:06}"
-
-
-def fail_mail(monkeypatch, outbox, error):
-    def raise_error(**kwargs):
-        raise error
-
-    monkeypatch.setattr(outbox, "send_mail", raise_error)
 
 
 @pytest.fixture
@@ -141,18 +134,18 @@ def test_signing_in_resets_the_email_limit(client, outbox):
     assert request_code(client).status_code == 202
 
 
-def test_mail_outage_is_retryable_and_causes_no_lockout(client, outbox, monkeypatch):
-    fail_mail(monkeypatch, outbox, MailError())
-
-    responses = [request_code(client) for _ in range(6)]
+def test_mail_outage_is_retryable_and_causes_no_lockout(client, outbox):
+    with fail_mail(outbox, MailError):
+        responses = [request_code(client) for _ in range(6)]
 
     assert {(r.status_code, r.headers["Retry-After"]) for r in responses} == {(503, "5")}
 
 
-def test_refused_recipient_is_a_field_error(client, outbox, monkeypatch):
-    fail_mail(monkeypatch, outbox, RecipientRefusedError())
+def test_refused_recipient_is_a_field_error(client, outbox):
+    with fail_mail(outbox, RecipientRefusedError):
+        response = request_code(client)
 
-    assert list(request_code(client).json["fields"]) == ["email"]
+    assert list(response.json["fields"]) == ["email"]
 
 
 @pytest.mark.parametrize(

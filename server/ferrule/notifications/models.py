@@ -1,0 +1,20 @@
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from ferrule.auth.models import User
+from ferrule.database import Base, BigId, PrimaryKey, TimestampNow
+from ferrule.orders.models import OrderStatusEvent
+
+
+class PendingMail(Base):
+    """One message that is owed to one user. Triggers insert the row, and sending deletes it."""
+
+    __tablename__ = "pending_mail"
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[BigId] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    order_status_event_id: Mapped[BigId | None] = mapped_column(
+        ForeignKey(OrderStatusEvent.id, ondelete="CASCADE")
+    )
+    failure_count: Mapped[int] = mapped_column(server_default="0")
+    next_attempt_at: Mapped[TimestampNow]
