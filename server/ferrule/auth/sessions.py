@@ -1,6 +1,7 @@
 """A token is a JWT whose `jti` names a row of `sessions`. Deleting the row revokes the token."""
 
 from datetime import datetime
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID, uuid4
 
@@ -37,12 +38,17 @@ def create_session(user: User, now: datetime) -> str:
     return token
 
 
-def resolve_token(token: str) -> Principal:
+@lru_cache(maxsize=10_000)
+def decode_session_id(token: str) -> UUID:
+    """Verify the token. Caching is safe: every request checks the session's row and its expiry."""
     try:
-        session_id = UUID(decode_token(token)["jti"])
+        return UUID(decode_token(token)["jti"])
     except (PyJWTError, JWTExtendedException) as error:
         raise UnauthorizedError from error
-    row = db.session.execute(SELECT_PRINCIPAL, {"session_id": session_id}).first()
+
+
+def resolve_token(token: str) -> Principal:
+    row = db.session.execute(SELECT_PRINCIPAL, {"session_id": decode_session_id(token)}).first()
     if row is None:
         raise UnauthorizedError
     return Principal(*row)
