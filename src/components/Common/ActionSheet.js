@@ -30,7 +30,7 @@ const ActionSheet = ({isOpen, title, actions, onClose}) => {
             subtitle={action.description}
             icon={action.icon}
             tone={action.isDestructive ? 'error' : 'neutral'}
-            hasChevron={false}
+            chevron={null}
             onPress={() => {
               selectedActionRef.current = action;
               onClose();

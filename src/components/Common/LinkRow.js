@@ -13,7 +13,7 @@ const LinkRow = ({
   title,
   subtitle,
   accessory,
-  hasChevron = true,
+  chevron = ChevronRight,
   ...props
 }) => (
   <Touchable style={styles.row} {...props}>
@@ -29,7 +29,7 @@ const LinkRow = ({
       </View>
       {accessory}
     </View>
-    {hasChevron && <Icon glyph={ChevronRight} color="textSecondary" />}
+    {chevron && <Icon glyph={chevron} color="textSecondary" />}
   </Touchable>
 );
 

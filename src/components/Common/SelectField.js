@@ -11,13 +11,17 @@ import LabelledField from './LabelledField';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A field whose `options`, `{value, label, description?}`, open in a sheet. */
+/**
+ * A field whose `options`, `{value, label, description?}`, open in a sheet.
+ * `valueLabel` replaces the selected option's label in the closed field.
+ */
 const SelectField = ({
   label,
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+  valueLabel,
+  sheetHeader,
   error,
   hint,
   style,
@@ -26,7 +30,7 @@ const SelectField = ({
   const [isOpen, setIsOpen] = useState(false);
   const {fieldRef} = useFieldReveal(error);
   const selectedOption = options.find(option => option.value === value);
-  const displayText = selectedOption?.label ?? placeholder;
+  const displayText = valueLabel ?? selectedOption?.label ?? 'Choose';
 
   const openSheet = () => {
     Keyboard.dismiss();
@@ -52,7 +56,7 @@ const SelectField = ({
         ]}>
         <Text
           variant="input"
-          color={selectedOption ? 'text' : 'textSecondary'}
+          color={valueLabel || selectedOption ? 'text' : 'textSecondary'}
           style={styles.value}>
           {displayText}
         </Text>
@@ -61,6 +65,7 @@ const SelectField = ({
       <ChoiceSheet
         isOpen={isOpen}
         title={label}
+        header={sheetHeader}
         options={options}
         value={value}
         onChange={onChange}
