@@ -201,7 +201,13 @@ def test_restored_backup_serves_search_and_orders(deployment, headers, tmp_path)
 
     with create_temporary_database() as database_url:
         target_url = render_url(database_url)
-        restore_options = ["--exit-on-error", "--no-owner", "--dbname", target_url]
+        restore_options = [
+            "--exit-on-error",
+            "--no-owner",
+            "--no-privileges",
+            "--dbname",
+            target_url,
+        ]
         subprocess.run(["pg_restore", *restore_options, backup_path], check=True)
         environment = deployment.environment | {"DATABASE_URL": target_url}
         with build_gunicorn(tmp_path / "api.log", environment) as api:
