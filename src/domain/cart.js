@@ -31,3 +31,18 @@ export const refreshLine = (line, product) => {
 /** True if the user must confirm a change to `line` before it is ordered. */
 export const isChangedLine = line =>
   !line.product.active || line.previousPrice !== undefined;
+
+/** Returns the body of `POST /orders` for the prices that the user was shown. */
+export const buildOrderRequest = (
+  clientRequestId,
+  fulfilmentFields,
+  lines,
+) => ({
+  clientRequestId,
+  ...fulfilmentFields,
+  lines: lines.map(({product, qty}) => ({
+    productId: product.id,
+    qty,
+    unitPrice: product.price,
+  })),
+});

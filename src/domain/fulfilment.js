@@ -81,3 +81,9 @@ export const getFulfilmentErrors = apiFields =>
       .map(([path, message]) => [path.split('.').pop(), message])
       .filter(([name]) => name in EMPTY_FULFILMENT),
   );
+
+/** Returns `errors` without those of the fields in `changes`. */
+export const omitEditedErrors = (errors, changes) =>
+  Object.fromEntries(
+    Object.entries(errors).filter(([name]) => !(name in changes)),
+  );

@@ -6,6 +6,11 @@ import {
 } from '@tanstack/react-query';
 import {useCallback, useMemo, useRef} from 'react';
 
+export const CURSOR_PAGING = {
+  initialPageParam: null,
+  getNextPageParam: page => page.nextCursor,
+};
+
 /** Screens stay mounted, so a stale query is refetched when one regains focus. */
 const useRefetchOnFocus = queryKey => {
   const queryClient = useQueryClient();
@@ -39,11 +44,7 @@ export const useScreenQuery = options => {
  */
 export const usePagedQuery = options => {
   useRefetchOnFocus(options.queryKey);
-  const query = useInfiniteQuery({
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
-    ...options,
-  });
+  const query = useInfiniteQuery({...CURSOR_PAGING, ...options});
   const items = useMemo(
     () => query.data?.pages.flatMap(page => page.items) ?? [],
     [query.data],

@@ -1,0 +1,95 @@
+import {useNavigation} from '@react-navigation/native';
+import {nanoid} from '@reduxjs/toolkit';
+import {useState} from 'react';
+import {useDispatch} from 'react-redux';
+import {buildOrderRequest, isChangedLine} from '~domain/cart';
+import {getFulfilmentErrors, validateFulfilment} from '~domain/fulfilment';
+import {cartActions} from '~redux/reducers/cartSlice';
+import {useCartActions} from './useCart';
+import useCartRefresh from './useCartRefresh';
+import useOrderRequest from './useOrderRequest';
+import useToast from './useToast';
+
+const CHANGED_PRODUCT_CODES = ['prices_changed', 'product_withdrawn'];
+
+/** Takes the cart from Submit, through any review of changes, to an order. */
+const useCheckout = () => {
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const {getCart} = useCartActions();
+  const refreshCart = useCartRefresh();
+  const {showToast} = useToast();
+  const [fieldErrors, setFieldErrors] = useState({});
+  const [refusal, setRefusal] = useState(null);
+  const [isReviewing, setIsReviewing] = useState(false);
+
+  const hasChangedLines = () => getCart().lines.some(isChangedLine);
+
+  const handleCreated = order => {
+    if (navigation.isFocused()) {
+      navigation.replace('OrderConfirmation', {order});
+    } else {
+      showToast({message: `Order ${order.number} submitted`});
+    }
+  };
+
+  const handleRefused = async error => {
+    if (CHANGED_PRODUCT_CODES.includes(error.code)) {
+      // If this fails, the refusal's own message is shown instead.
+      await refreshCart().catch(() => {});
+    }
+    if (!navigation.isFocused()) {
+      showToast({message: `Order not placed. ${error.message}`});
+    } else if (hasChangedLines()) {
+      setIsReviewing(true);
+    } else {
+      setFieldErrors(getFulfilmentErrors(error.fields ?? {}));
+      setRefusal(error.message);
+    }
+  };
+
+  const {isSending, startRequest, retryRequest} = useOrderRequest({
+    onCreated: handleCreated,
+    onRefused: handleRefused,
+  });
+
+  const submitOrder = () => {
+    const {lines, form, pendingRequest} = getCart();
+    if (pendingRequest || lines.length === 0) {
+      return;
+    }
+    const {fields, errors} = validateFulfilment(form);
+    setFieldErrors(errors ?? {});
+    setRefusal(null);
+    if (errors) {
+      return;
+    }
+    if (hasChangedLines()) {
+      setIsReviewing(true);
+    } else {
+      startRequest(buildOrderRequest(nanoid(), fields, lines));
+    }
+  };
+
+  const confirmChanges = () => {
+    const productIds = getCart().lines.map(line => line.product.id);
+    dispatch(cartActions.pricesAccepted(productIds));
+    dispatch(cartActions.withdrawnLinesRemoved());
+    setIsReviewing(false);
+    submitOrder();
+  };
+
+  return {
+    fieldErrors,
+    setFieldErrors,
+    refusal,
+    isSending,
+    isReviewing,
+    submitOrder,
+    confirmChanges,
+    retryOrder: () => retryRequest(getCart().pendingRequest),
+    closeReview: () => setIsReviewing(false),
+  };
+};
+
+export default useCheckout;
