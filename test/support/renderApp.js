@@ -7,6 +7,7 @@ import {DEVICE_SCOPE, getDataKey, getUserScope} from '~utils/storageKeys';
 import createStandIns from '../../dev/preview/createStandIns';
 import App from '../../src/App';
 import createCrashReporter from './crashReporter';
+import serializeSlice from './serializeSlice';
 
 /** The API as the app sees it. A request with no handler gets a 404. */
 export const server = new MockAdapter(axios);
@@ -21,14 +22,7 @@ beforeEach(async () => {
 export const storeSlice = (user, name, state) =>
   AsyncStorage.setItem(
     getDataKey(getUserScope(user?.id), name),
-    JSON.stringify(
-      Object.fromEntries(
-        Object.entries(state).map(([key, value]) => [
-          key,
-          JSON.stringify(value),
-        ]),
-      ),
-    ),
+    serializeSlice(state),
   );
 
 /**
