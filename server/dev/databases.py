@@ -6,13 +6,18 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 from sqlalchemy import URL, Connection, NullPool, create_engine, text
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import ArgumentError, OperationalError, ProgrammingError
 
 from ferrule.database import parse_database_url
 
+EXAMPLE_URL = "postgresql://user:password@localhost/ferrule_dev"
+
 
 def get_database_url() -> URL:
-    return parse_database_url(os.environ.get("DATABASE_URL") or "postgresql:///ferrule_dev")
+    try:
+        return parse_database_url(os.environ.get("DATABASE_URL") or "postgresql:///ferrule_dev")
+    except (ArgumentError, ValueError):
+        raise SystemExit(f"Set DATABASE_URL to a URL such as {EXAMPLE_URL}") from None
 
 
 def connect_to_server(database_url: URL) -> Connection:
@@ -29,16 +34,29 @@ def connect_to_server(database_url: URL) -> Connection:
         reason = str(error.orig).splitlines()[0]
         raise SystemExit(
             "Start PostgreSQL 15 or newer, or set DATABASE_URL to a running server, such as "
-            f"postgresql://user:password@localhost/ferrule_dev ({reason})"
+            f"{EXAMPLE_URL} ({reason})"
         ) from error
 
 
 def create_database_if_absent(database_url: URL) -> None:
     with connect_to_server(database_url) as connection:
+        if (connection.dialect.server_version_info or ()) < (15,):
+            raise SystemExit("Set DATABASE_URL to a server that runs PostgreSQL 15 or newer")
         query = text("SELECT 1 FROM pg_database WHERE datname = :name")
         if connection.scalar(query, {"name": database_url.database}) is None:
-            name = connection.dialect.identifier_preparer.quote(str(database_url.database))
-            connection.execute(text(f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"))
+            create_database(connection, str(database_url.database))
+
+
+def create_database(connection: Connection, database_name: str) -> None:
+    quoted_name = connection.dialect.identifier_preparer.quote(database_name)
+    try:
+        connection.execute(
+            text(f"CREATE DATABASE {quoted_name} ENCODING 'UTF8' TEMPLATE template0")
+        )
+    except ProgrammingError as error:
+        raise SystemExit(
+            f"Set DATABASE_URL to a role that has CREATEDB ({str(error.orig).splitlines()[0]})"
+        ) from error
 
 
 @contextmanager

@@ -82,13 +82,15 @@ class Text(fields.String):
         error = (
             "Enter {min} to {max} characters" if min_length else "Enter {max} characters or fewer"
         )
-        self.validators.insert(0, validate.Length(min_length, max_length, error=error))
+        self.validate_length = validate.Length(min_length, max_length, error=error)
+        self.validators.append(self.validate_length)
 
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> str:
         text = super()._deserialize(value, *args, **kwargs)
         if "\0" in text:
             raise ValidationError("Contains a character that can't be saved")
-        return text.strip()
+        # marshmallow runs every validator, so a pattern would otherwise scan an oversized value.
+        return self.validate_length(text.strip())
 
 
 class BoundedList(fields.List[Any]):

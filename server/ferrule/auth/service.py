@@ -30,8 +30,6 @@ def send_sign_in_code(email: str, ip_address: str, now: datetime) -> None:
     reserve_attempt([ip_address_limit, *email_limits], now)
 
     code = f"{secrets.randbelow(1_000_000):06}"
-    store_code(email, code, now)
-    db.session.commit()
     try:
         mail_code(email, code)
     except RecipientRefusedError as error:
@@ -40,12 +38,13 @@ def send_sign_in_code(email: str, ip_address: str, now: datetime) -> None:
         ) from error
     except MailError as error:
         # A mail outage must not leave the user locked out once it is over.
-        db.session.execute(delete(SignInCode).where(SignInCode.email == email))
         release_attempt(email_limits)
         db.session.commit()
         raise UnavailableError(
             "mail_unavailable", "We couldn't send your code. Try again in a moment."
         ) from error
+    store_code(email, code, now)
+    db.session.commit()
 
 
 def sign_in(email: str, code: str, now: datetime) -> dict[str, Any]:

@@ -141,6 +141,13 @@ def test_mail_outage_is_retryable_and_causes_no_lockout(client, outbox):
     assert {(r.status_code, r.headers["Retry-After"]) for r in responses} == {(503, "5")}
 
 
+def test_mail_outage_leaves_the_earlier_code_valid(client, outbox, code):
+    with fail_mail(outbox, MailError):
+        request_code(client)
+
+    assert submit_code(client, code).status_code == 200
+
+
 def test_refused_recipient_is_a_field_error(client, outbox):
     with fail_mail(outbox, RecipientRefusedError):
         response = request_code(client)

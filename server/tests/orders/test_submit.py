@@ -177,6 +177,14 @@ def test_quantity_is_a_whole_number_from_1_to_9999(post_order, product, qty):
     assert list(response.json["fields"]) == ["lines.0.qty"]
 
 
+def test_oversized_phone_is_refused_before_its_pattern_is_tried(post_order, product):
+    address = DELIVERY_ADDRESS | {"contactPhone": "(" * 500_000}
+
+    response = post_order(build_order_request([build_line(product)], deliveryAddress=address))
+
+    assert list(response.json["fields"].values()) == ["Enter 30 characters or fewer"]
+
+
 def test_product_on_two_lines_is_refused(post_order, product):
     assert post_order(build_order_request([build_line(product)] * 2)).status_code == 422
 
