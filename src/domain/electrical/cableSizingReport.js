@@ -17,6 +17,13 @@ import {
   formatSize,
 } from './figures';
 
+export const CHECK_LABELS = {
+  capacity: 'Capacity',
+  drop: 'Voltage drop',
+  zs: 'Earth loop Zs',
+  minimumSize: 'Minimum size',
+};
+
 const VERDICT_WORDS = {pass: 'pass', fail: 'FAIL', unchecked: 'NOT CHECKED'};
 
 const NOT_CHECKED_NOTE =
@@ -46,7 +53,6 @@ const describeCapacity = (circuit, {checks: {capacity}}) => {
     .join(' × ');
   const isRing = circuit.circuitType === 'ring';
   return {
-    label: 'Capacity',
     summary: isRing
       ? `${capacity.requiredRatingA} ${sign} ${rating} A`
       : `${load} ≤ ${breakerRatingA} ${sign} ${rating} A`,
@@ -68,7 +74,6 @@ const describeDrop = (circuit, {mVAm, checks: {drop}}) => {
   );
   const volts = formatFixed(drop.dropV, 2);
   return {
-    label: 'Voltage drop',
     summary: `${percent}% of ${drop.maxDropPercent}%`,
     working: [
       `${mVAm} mV/A/m × ${formatDecimal(circuit.currentA, 2)} A × ${describeLength(circuit)} ÷ 1000 = ${volts} V`,
@@ -78,14 +83,12 @@ const describeDrop = (circuit, {mVAm, checks: {drop}}) => {
 };
 
 const describeZs = (circuit, {checks: {zs}}) => {
-  const label = 'Earth loop Zs';
   if (zs.verdict === 'unchecked') {
     const reason =
       zs.maxZsOhms === null
         ? 'the limits here are for 230 V to earth'
         : `above ${formatSize(MAX_ZS_SIZE_MM2)} it needs the cable’s reactance`;
     return {
-      label,
       summary: 'Not checked',
       working: [`Zs is unchecked: ${reason}. Work it out separately`],
     };
@@ -93,7 +96,6 @@ const describeZs = (circuit, {checks: {zs}}) => {
   const ohms = formatAgainstMaximum(zs.zsOhms, zs.maxZsOhms, 2);
   const limit = `${formatFixed(zs.maxZsOhms, 2)} ${OHM}`;
   return {
-    label,
     summary: `${ohms} of ${limit}`,
     working: [
       `Ze ${circuit.zeOhms} ${OHM} + ${formatDecimal(zs.loopMohmPerM)} m${OHM}/m × ${describeLength(circuit)} × ${zs.temperatureMultiplier} ÷ 1000 = ${ohms} ${OHM}`,
@@ -103,7 +105,6 @@ const describeZs = (circuit, {checks: {zs}}) => {
 };
 
 const describeMinimumSize = (circuit, {sizeMm2, checks: {minimumSize}}) => ({
-  label: 'Minimum size',
   summary: `${sizeMm2} ${minimumSize.verdict === 'pass' ? '≥' : '<'} ${formatSize(minimumSize.minSizeMm2)}`,
   working: [
     `${CIRCUIT_TYPES[circuit.circuitType].label} needs at least ${formatSize(minimumSize.minSizeMm2)}`,
@@ -122,10 +123,8 @@ const describeDecision = (circuit, {size, smallerSize, decidingCheckId}) => {
   if (!failedSize) {
     return `${formatSize(size.sizeMm2)} is the smallest size in the table.`;
   }
-  const {label, summary} = CHECK_DESCRIBERS[decidingCheckId](
-    circuit,
-    failedSize,
-  );
+  const label = CHECK_LABELS[decidingCheckId];
+  const {summary} = CHECK_DESCRIBERS[decidingCheckId](circuit, failedSize);
   return failedSize === size
     ? `${label} fails even at ${formatSize(size.sizeMm2)}, the largest size: ${summary}.`
     : `${label} sets the size. ${formatSize(failedSize.sizeMm2)} fails it: ${summary}.`;
@@ -163,6 +162,7 @@ export const createSizingReport = (circuit, result) => ({
   ],
   checks: Object.entries(CHECK_DESCRIBERS).map(([id, describeCheck]) => ({
     id,
+    label: CHECK_LABELS[id],
     verdict: result.size.checks[id].verdict,
     isDeciding: id === result.decidingCheckId,
     ...describeCheck(circuit, result.size),

@@ -14,22 +14,25 @@ export const PHASES = {
   three: {label: 'Three phase', nominalVoltageV: 400},
 };
 
-/** The keys equal the catalogue's `cable_type` values. */
+/** The keys equal the catalogue's `cable_type` values. `name` follows a size. */
 export const CABLE_TYPES = {
   twin_and_earth: {
     label: 'Twin and earth',
+    name: 'T&E',
     description: 'Flat PVC, 6242Y',
     source: 'Table 4D5',
     conductorTemperatureC: 70,
   },
   singles: {
     label: 'Singles',
+    name: 'singles',
     description: 'Single-core PVC, 6491X',
     source: 'Tables 4D1A and 4D1B',
     conductorTemperatureC: 70,
   },
   xlpe_swa: {
     label: 'XLPE SWA',
+    name: 'XLPE SWA',
     description: 'Armoured, 90 °C thermosetting',
     source: 'Tables 4E4A and 4E4B',
     conductorTemperatureC: 90,
@@ -37,18 +40,21 @@ export const CABLE_TYPES = {
   },
   pvc_swa: {
     label: 'PVC SWA',
+    name: 'PVC SWA',
     description: 'Armoured, 70 °C PVC',
     source: 'Tables 4D4A and 4D4B',
     conductorTemperatureC: 70,
   },
   multicore: {
     label: 'Multicore',
+    name: 'multicore',
     description: 'Round PVC, not armoured',
     source: 'Tables 4D2A and 4D2B',
     conductorTemperatureC: 70,
   },
   flex: {
     label: 'Flex',
+    name: 'flex',
     description: 'Flexible cable, 60 °C',
     source: 'Tables 4F3A and 4F3B',
     conductorTemperatureC: 60,

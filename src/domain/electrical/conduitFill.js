@@ -6,8 +6,12 @@ import {
 } from './conduits';
 import {combineVerdicts, getVerdict, isAtMost, roundDown} from './limits';
 
-/** A rule of thumb. It does not come from BS 7671. */
 export const MAX_FILL_PERCENT = 40;
+
+export const FILL_SOURCE = `The ${MAX_FILL_PERCENT}% fill is a rule of thumb, not part of BS 7671.`;
+
+export const FACTOR_SOURCE =
+  'Cable factors are from the On-Site Guide to BS 7671, Tables E1 to E4.';
 
 const calculateArea = cable => Math.PI * (cable.overallDiameterMm / 2) ** 2;
 

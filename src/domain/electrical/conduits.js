@@ -10,7 +10,7 @@ import {
 
 /** @typedef {{lengthM: number, bendCount: number}} ConduitRun */
 
-export const CONDUIT_MATERIALS = {pvc: 'PVC', steel: 'Steel'};
+export const CONDUIT_MATERIALS = {pvc: {label: 'PVC'}, steel: {label: 'Steel'}};
 
 export const CONDUIT_CABLE_KINDS = {
   stranded: {label: 'Stranded singles', name: 'stranded single'},

@@ -24,6 +24,22 @@ export const ARRANGEMENTS = {
   ladder: 'One layer on ladder or cleats',
 };
 
+const FULL_INSULATION_LENGTH_MM = 500;
+
+export const INSULATION_LENGTHS_MM = [
+  ...INSULATION_FACTORS.map(([lengthMm]) => lengthMm),
+  FULL_INSULATION_LENGTH_MM,
+];
+
+export const describeInsulationLength = lengthMm => {
+  if (lengthMm === 0) {
+    return 'Nowhere';
+  }
+  return lengthMm < FULL_INSULATION_LENGTH_MM
+    ? `For up to ${lengthMm} mm`
+    : 'For more than 400 mm';
+};
+
 /** Between rows, the next row up has the lower and therefore safe factor. */
 const findFactor = (rows, value) =>
   rows.find(([upperBound]) => value <= upperBound)?.[1];
@@ -35,7 +51,7 @@ const getTemperatureRows = ({type, method}) =>
     ? GROUND_TEMPERATURE_FACTORS
     : AIR_TEMPERATURE_FACTORS)[CABLE_TYPES[type].conductorTemperatureC];
 
-const isInInsulation = (method, {insulationLengthMm}) =>
+export const isInInsulation = (method, {insulationLengthMm}) =>
   insulationLengthMm > 0 && !METHODS[method].includesInsulation;
 
 const findGroupingRefusal = (method, {circuitCount, arrangement}) => {

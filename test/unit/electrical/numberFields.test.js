@@ -24,7 +24,7 @@ describe('number fields', () => {
 
   it.each(['1,500', '1,500.5', '12,500'])('refuses "%s" as ambiguous', text => {
     expect(parseCurrent(text).errors.currentA).toMatch(
-      /thousands or a decimal/,
+      /Thousands or a decimal/,
     );
   });
 

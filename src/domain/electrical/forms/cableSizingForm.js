@@ -1,10 +1,11 @@
-import {METHODS} from '../cables';
+import {CABLE_TYPES, METHODS} from '../cables';
 import {
   RING_BREAKER_RATING_A,
   sizeCable,
   suggestBreakerRating,
 } from '../cableSizing';
 import {createSizingReport} from '../cableSizingReport';
+import {isInInsulation} from '../derating';
 import {OHM} from '../figures';
 import {calculateCurrent} from '../formulae';
 import {MAX_DROP_PERCENT} from '../voltageDrop';
@@ -46,6 +47,8 @@ export const DEFAULT_CABLE_SIZING_INPUTS = {
   has90CTerminals: false,
 };
 
+const MAIN_FIELD_NAMES = ['load', 'lengthM'];
+
 const TEMPERATURE_FIELD = createNumberField({min: -40, max: 100, unit: ' °C'});
 const ZE_FIELD = createNumberField({min: 0.01, max: 200, unit: ` ${OHM}`});
 const CIRCUIT_COUNT_FIELD = createNumberField({
@@ -67,6 +70,34 @@ export const getCircuitTypeChanges = circuitType =>
   circuitType === 'ring'
     ? {circuitType, breakerRatingA: RING_BREAKER_RATING_A}
     : {circuitType};
+
+/** Returns the input changes for choosing `curve`. Only Type B has a 3 A. */
+export const getCurveChanges = (curve, {breakerRatingA}) => ({
+  curve,
+  breakerRatingA: suggestBreakerRating({curve, currentA: breakerRatingA}),
+});
+
+/** Summarises the folded inputs, naming each one that affects the size. */
+export const describeConditions = inputs => {
+  const {earthing, circuitCount, powerFactor} = inputs;
+  return [
+    `${inputs.voltageV} V${inputs.phase === 'three' ? ' three phase' : ''}`,
+    inputs.loadUnit === 'kW' &&
+      Number(powerFactor) !== 1 &&
+      `power factor ${powerFactor}`,
+    earthing === 'measured'
+      ? `Ze ${inputs.zeOhms} ${OHM}`
+      : EARTHING_SYSTEMS[earthing].label,
+    `${inputs[getTemperatureInputName(inputs.method)]} °C`,
+    Number(circuitCount) === 1 ? 'ungrouped' : `${circuitCount} grouped`,
+    isInInsulation(inputs.method, inputs) && 'in insulation',
+    CABLE_TYPES[inputs.type].typeAt70C &&
+      inputs.has90CTerminals &&
+      '90 °C terminals',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+};
 
 const getSchemas = ({loadUnit, earthing}) => ({
   load: loadUnit === 'kW' ? POWER_FIELD : CURRENT_FIELD,
@@ -99,16 +130,21 @@ const createCircuit = (inputs, values) => {
 /**
  * Returns the field `errors` and, once the inputs are valid, the `circuit` with
  * either a `refusal` or a `report`. A load above the breaker also gives a
- * `suggestedRatingA`, if one exists.
+ * `suggestedRatingA`, if one exists. `hasConditionProblem` means that a folded
+ * field is blank or invalid.
  */
 export const evaluateCableSizingForm = inputs => {
-  const {values, errors, isComplete} = parseFields(getSchemas(inputs), {
+  const schemas = getSchemas(inputs);
+  const {values, errors, isComplete} = parseFields(schemas, {
     ...inputs,
     temperatureC: inputs[getTemperatureInputName(inputs.method)],
   });
   const cableErrors = getCableErrors(inputs);
   if (!isComplete || cableErrors.cable) {
-    return {errors: {...errors, ...cableErrors}};
+    const hasConditionProblem = Object.keys(schemas).some(
+      name => !MAIN_FIELD_NAMES.includes(name) && !(name in values),
+    );
+    return {errors: {...errors, ...cableErrors}, hasConditionProblem};
   }
   const circuit = createCircuit(inputs, values);
   const result = sizeCable(circuit);

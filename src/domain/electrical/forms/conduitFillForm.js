@@ -1,3 +1,4 @@
+import {MAX_QUANTITY} from '~domain/quantity';
 import {checkConduit, suggestConduit} from '../conduitFill';
 import {findConduitCable, findConduitSpec} from '../conduits';
 import {LENGTH_FIELD, parseFields} from './numberFields';
@@ -11,17 +12,23 @@ export const DEFAULT_CONDUIT_FILL_INPUTS = {
   bendCount: 0,
 };
 
-/** Adds one of `cable`, to its existing entry if there is one. */
-export const addCable = (cables, {kind, sizeMm2}) => {
+/** Adds `count` cables, to their existing entry if there is one. */
+export const addCable = (cables, {kind, sizeMm2, count = 1}) => {
   const existing = cables.find(
     cable => cable.kind === kind && cable.sizeMm2 === sizeMm2,
   );
   return existing
     ? cables.map(cable =>
-        cable === existing ? {...cable, count: cable.count + 1} : cable,
+        cable === existing
+          ? {...cable, count: Math.min(cable.count + count, MAX_QUANTITY)}
+          : cable,
       )
-    : [...cables, {kind, sizeMm2, count: 1}];
+    : [...cables, {kind, sizeMm2, count}];
 };
+
+/** Adds the tabulated figures to each stored cable. */
+export const resolveCables = cables =>
+  cables.map(cable => ({...findConduitCable(cable), count: cable.count}));
 
 /** `result` is null while there are no cables or the length is invalid. */
 export const evaluateConduitFillForm = inputs => {
@@ -30,10 +37,7 @@ export const evaluateConduitFillForm = inputs => {
     inputs,
   );
   const conduit = findConduitSpec(inputs.material, inputs.diameterMm);
-  const cables = inputs.cables.map(cable => ({
-    ...findConduitCable(cable),
-    count: cable.count,
-  }));
+  const cables = resolveCables(inputs.cables);
   if (cables.length === 0 || errors.lengthM) {
     return {errors, conduit, cables, result: null};
   }

@@ -24,7 +24,7 @@ export const createNumberField = ({min, max, unit, isInteger = false}) => {
     })
     .messages({
       'string.pattern.invert.base':
-        'That comma could be thousands or a decimal. Leave it out, or use a point',
+        'Thousands or a decimal? Remove the comma or use a point',
       'string.pattern.base': 'Enter a number, such as 12.5',
     });
 };

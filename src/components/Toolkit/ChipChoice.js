@@ -1,0 +1,26 @@
+import {StyleSheet, View} from 'react-native';
+import Chip from '~components/Common/Chip';
+import {spacing} from '~theme/metrics';
+
+/**
+ * A choice among `options`, which are `{value, label}`. It wraps instead of
+ * scrolling, so the figures below are never read with the choice out of view.
+ */
+const ChipChoice = ({label, options, value, onChange}) => (
+  <View role="radiogroup" aria-label={label} style={styles.chips}>
+    {options.map(option => (
+      <Chip
+        key={option.value}
+        label={option.label}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
+});
+
+export default ChipChoice;
