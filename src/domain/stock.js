@@ -2,6 +2,8 @@ import formatCount from '~utils/formatCount';
 
 const LOW_STOCK_QTY = 10;
 
+export const UNKNOWN_STOCK_BADGE = {label: 'Stock not known', tone: 'neutral'};
+
 /**
  * Returns a Badge's `{label, tone}` for a stock quantity, or null if the stock
  * is unknown. With `hasCount`, ample stock is counted too.
@@ -29,7 +31,7 @@ export const getAvailabilityBadge = (
     return {label, tone: 'success'};
   }
   if (unknownLineCount === lineCount) {
-    return {label: 'Stock not known', tone: 'neutral'};
+    return UNKNOWN_STOCK_BADGE;
   }
   const label = `${inStockLineCount} of ${formatCount(lineCount, 'line')} in stock`;
   if (unknownLineCount > 0) {

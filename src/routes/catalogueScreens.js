@@ -1,3 +1,6 @@
-export const catalogueScreens = {};
+import CatalogueScreen from '~screens/catalogue/CatalogueScreen';
+import ProductScreen from '~screens/catalogue/ProductScreen';
 
-export const productScreens = {};
+export const catalogueScreens = {Catalogue: CatalogueScreen};
+
+export const productScreens = {Product: ProductScreen};

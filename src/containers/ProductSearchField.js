@@ -1,0 +1,45 @@
+import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
+import SearchField from '~components/Common/SearchField';
+
+const DEBOUNCE_MS = 200;
+
+/**
+ * Holds the typed text, so that a keystroke re-renders nothing else, and passes
+ * it to `onSearch` when typing pauses. `ref.current.setSearch(text)` replaces it.
+ */
+const ProductSearchField = ({
+  ref,
+  initialSearch = '',
+  onSearch,
+  onSubmit,
+  ...props
+}) => {
+  const [text, setText] = useState(initialSearch);
+  const reportSearch = useEffectEvent(() => onSearch(text.trim()));
+
+  useEffect(() => {
+    const timer = setTimeout(() => reportSearch(), DEBOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+
+  const setSearch = nextText => {
+    setText(nextText);
+    onSearch(nextText.trim());
+  };
+  useImperativeHandle(ref, () => ({setSearch}));
+
+  return (
+    <SearchField
+      label="Search name, code or “2.5 t&e”"
+      value={text}
+      onChangeText={setText}
+      onSubmitEditing={() => {
+        setSearch(text);
+        onSubmit?.(text.trim());
+      }}
+      {...props}
+    />
+  );
+};
+
+export default ProductSearchField;

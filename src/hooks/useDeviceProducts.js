@@ -1,0 +1,72 @@
+import {useQueryClient} from '@tanstack/react-query';
+import {useMemo} from 'react';
+import {hasCode} from '~domain/barcodes';
+import {searchProducts} from '~domain/productSearch';
+
+/** Extracts the products from the data of a query, by the root of its key. */
+const PRODUCT_EXTRACTORS = {
+  catalogue: ({pages}) => pages.flatMap(page => page.items),
+  productsByCode: products => products,
+  product: product => [product],
+};
+
+// Keyed by query data, so that a product keeps its identity between searches.
+const productsByData = new WeakMap();
+
+const getQueryProducts = ({queryKey, state: {data, dataUpdatedAt}}) => {
+  if (!productsByData.has(data)) {
+    productsByData.set(
+      data,
+      PRODUCT_EXTRACTORS[queryKey[0]](data).map(product => ({
+        ...product,
+        // The stock may be another branch's.
+        stockQty: null,
+        savedAt: dataUpdatedAt,
+      })),
+    );
+  }
+  return productsByData.get(data);
+};
+
+const listCachedProducts = queryClient =>
+  queryClient
+    .getQueryCache()
+    .findAll({
+      predicate: ({queryKey, state}) =>
+        queryKey[0] in PRODUCT_EXTRACTORS && state.data !== undefined,
+    })
+    .flatMap(getQueryProducts);
+
+/** Keeps the most recently saved copy of each product. */
+const deduplicateProducts = products => {
+  const productsById = new Map();
+  for (const product of products) {
+    if (!(productsById.get(product.id)?.savedAt > product.savedAt)) {
+      productsById.set(product.id, product);
+    }
+  }
+  return [...productsById.values()];
+};
+
+/**
+ * Returns synchronous lookups over every product on the device: the offline
+ * product store and the query cache. Each product has `savedAt`.
+ */
+const useDeviceProducts = () => {
+  const queryClient = useQueryClient();
+
+  return useMemo(() => {
+    const listProducts = () =>
+      deduplicateProducts(listCachedProducts(queryClient));
+    const listActiveProducts = () =>
+      listProducts().filter(product => product.active);
+    return {
+      findById: productId => listProducts().find(({id}) => id === productId),
+      findByCode: code =>
+        listActiveProducts().filter(product => hasCode(product, code)),
+      search: text => searchProducts(listActiveProducts(), text),
+    };
+  }, [queryClient]);
+};
+
+export default useDeviceProducts;
