@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Button from '~components/Common/Button';
+import Notice from '~components/Common/Notice';
+import useIsOnline from '~hooks/useIsOnline';
+import useSession from '~hooks/useSession';
+import CartSubtotal from './CartSubtotal';
+
+const CartFooter = ({checkout, isLocked}) => {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const {isLinked} = useSession();
+  const {refusal, isSending, submitOrder, retryOrder} = checkout;
+  const needsRetry = isLocked && !isSending;
+
+  return (
+    <>
+      <CartSubtotal />
+      {Boolean(refusal) && <Notice message={refusal} />}
+      {needsRetry && (
+        <Notice
+          tone="warning"
+          message="We haven't heard if this order arrived. Retry is safe: it can't be placed twice."
+        />
+      )}
+      {!isOnline && (
+        <Notice tone="warning" icon={CloudOff} message="You're offline" />
+      )}
+      {isLinked ? (
+        <Button
+          label={needsRetry ? 'Retry' : 'Submit order'}
+          disabled={!isOnline}
+          isBusy={isSending}
+          onPress={needsRetry ? retryOrder : submitOrder}
+        />
+      ) : (
+        <Button
+          label="Link account to order"
+          onPress={() => navigation.navigate('SignIn', {shouldReturn: true})}
+        />
+      )}
+    </>
+  );
+};
+
+export default CartFooter;

@@ -1,0 +1,87 @@
+import {screen} from '@testing-library/react-native';
+import {
+  buildAccount,
+  buildOrder,
+  buildProduct,
+  buildUser,
+} from '../support/fixtures';
+import {
+  advanceTime,
+  enterText,
+  openTab,
+  press,
+  renderApp,
+  server,
+} from '../support/renderApp';
+
+const order = buildOrder();
+
+const openOrders = async () => {
+  await renderApp({user: buildUser()});
+  await openTab('Account');
+  await press(/^Orders/);
+};
+
+const openOrder = async () => {
+  await openOrders();
+  await press(/Order 10427/);
+};
+
+const getLastOrdersQuery = () =>
+  server.history.get.findLast(({url}) => url === '/orders').params;
+
+beforeEach(() => {
+  server.onGet('/account').reply(200, buildAccount());
+  server.onGet('/orders/1').reply(200, order);
+  server
+    .onGet('/orders')
+    .reply(200, {items: [{...order, lineCount: 1}], nextCursor: null});
+});
+
+describe('orders', () => {
+  it('filters by status', async () => {
+    await openOrders();
+    await press('Ready', 'radio');
+
+    expect(getLastOrdersQuery().status).toBe('ready');
+  });
+
+  it('searches by PO reference', async () => {
+    await openOrders();
+    await enterText('Search order number or PO', ' J-104 ');
+    await advanceTime(500);
+
+    expect(getLastOrdersQuery().search).toBe('J-104');
+  });
+
+  it('follows the status of an open order on screen', async () => {
+    await openOrder();
+    await screen.findByText('Ready to collect');
+    server.onGet('/orders/1').reply(200, {...order, status: 'cancelled'});
+    await advanceTime(16000);
+
+    expect(screen.getByText('Cancelled')).toBeOnTheScreen();
+  });
+
+  it("reorders at today's price", async () => {
+    server
+      .onGet('/products')
+      .reply(200, {items: [buildProduct({price: '3.0000'})]});
+    await openOrder();
+    await press('Reorder');
+
+    expect(await screen.findByText('£3.00 each')).toBeOnTheScreen();
+  });
+
+  it('names a line that it could not reorder', async () => {
+    server
+      .onGet('/products')
+      .reply(200, {items: [buildProduct({active: false})]});
+    await openOrder();
+    await press('Reorder');
+
+    expect(
+      await screen.findByText('10 × Double socket: no longer sold'),
+    ).toBeOnTheScreen();
+  });
+});
