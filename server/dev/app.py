@@ -37,7 +37,7 @@ def create_app(
     CORS(
         app,
         origins=[LOOPBACK_ORIGIN_PATTERN],
-        expose_headers=["Retry-After", "Content-Disposition"],
+        expose_headers=["Retry-After", "Content-Disposition", "X-Row-Count"],
         max_age=3600,
     )
     return app

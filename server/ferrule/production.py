@@ -43,3 +43,4 @@ def configure_logging() -> None:
         level=logging.INFO,
         handlers=[handler],
     )
+    logging.getLogger("botocore").setLevel(logging.WARNING)

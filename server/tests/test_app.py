@@ -4,9 +4,9 @@ import json
 from sqlalchemy import make_url, text
 
 from dev.app import create_app
+from dev.processes import LOOPBACK, find_free_port
 from ferrule.database import db
 from tests.factories import create_store
-from tests.production.servers import LOOPBACK, find_free_port
 from tests.support import record_statements
 
 

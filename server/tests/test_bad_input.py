@@ -8,6 +8,7 @@ BODY_ROUTES = [
     ("POST", "/auth/code"),
     ("POST", "/auth/session"),
     ("POST", "/account/link"),
+    ("PUT", "/lists"),
     ("POST", "/orders"),
     ("POST", "/stores/availability"),
 ]

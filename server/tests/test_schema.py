@@ -55,6 +55,7 @@ def test_status_set_by_sql_is_recorded_once(account):
         "UPDATE orders SET fulfilment = 'delivery'",
         "UPDATE trade_accounts SET link_code_hash = 'PLAIN-CODE'",
         "UPDATE trade_accounts SET credit_limit = -1",
+        "UPDATE trade_accounts SET currency = 'EUR'",
         "UPDATE stores SET lat = 91",
         """UPDATE stores SET hours = '[{"day": 7, "open": "07:00", "close": "17:00"}]'""",
         """UPDATE stores SET hours = '[{"day": 1, "open": "7am", "close": "17:00"}]'""",

@@ -20,7 +20,8 @@ class TradeAccount(Base):
         build_amount_check("credit_limit"),
         build_amount_check("overdue"),
         CheckConstraint("balance <> 'NaN'", name="balance_is_number"),
-        CheckConstraint("currency ~ '^[A-Z]{3}$'", name="currency_code"),
+        # List prices, mail, statements and the app are all in pounds.
+        CheckConstraint("currency = 'GBP'", name="currency_is_gbp"),
         CheckConstraint("link_code_hash ^@ '$argon2'", name="link_code_hashed"),
     )
 

@@ -159,7 +159,7 @@ def upgrade() -> None:
             "credit_limit >= 0 AND credit_limit <> 'NaN'",
             name=op.f("ck_trade_accounts_credit_limit_not_negative"),
         ),
-        sa.CheckConstraint("currency ~ '^[A-Z]{3}$'", name=op.f("ck_trade_accounts_currency_code")),
+        sa.CheckConstraint("currency = 'GBP'", name=op.f("ck_trade_accounts_currency_is_gbp")),
         sa.CheckConstraint(
             "link_code_hash ^@ '$argon2'", name=op.f("ck_trade_accounts_link_code_hashed")
         ),

@@ -88,6 +88,7 @@ def test_status_changes_join_the_timeline(get_json, order):
     [
         "SELECT 1 FROM sessions",
         "SELECT 1 FROM sign_in_codes",
+        "SELECT 1 FROM user_lists",
         "SELECT link_code_hash FROM trade_accounts",
         "UPDATE users SET account_id = NULL",
         "UPDATE orders SET subtotal = 0",

@@ -4,7 +4,7 @@ import boto3
 import pytest
 from moto.server import ThreadedMotoServer
 
-from tests.production.servers import LOOPBACK
+from dev.processes import LOOPBACK
 
 BUCKET = "ferrule-test"
 AWS_ENVIRONMENT = {

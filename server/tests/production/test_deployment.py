@@ -14,33 +14,27 @@ from sqlalchemy import func, select, text
 
 from dev.app import DEV_CONFIG
 from dev.databases import create_temporary_database
+from dev.processes import (
+    LOOPBACK,
+    ManagedProcess,
+    build_gunicorn,
+    find_free_port,
+    wait_until,
+)
 from ferrule.database import db
 from ferrule.notifications.models import PendingMail
 from tests.factories import create_order, create_product
 from tests.orders.payloads import build_line, build_order_request
 from tests.production.conftest import BUCKET
-from tests.production.servers import (
-    LOOPBACK,
-    ManagedProcess,
-    find_free_port,
-    run_smtp_server,
-    wait_until,
-)
+from tests.production.smtp_server import run_smtp_server
 
 FEED_TOKEN = "feed-token-" * 4
-FEED_ARGUMENTS = ["--worker-class=gevent", "ferrule.production:create_feed_app()"]
+API_ARGUMENTS = ["--workers=1"]
+FEED_ARGUMENTS = ["--workers=1", "--worker-class=gevent", "ferrule.production:create_feed_app()"]
 
 
 def render_url(database_url):
     return database_url.set(drivername="postgresql").render_as_string(hide_password=False)
-
-
-def build_gunicorn(log_path, environment, arguments=()):
-    port = find_free_port()
-    command = [sys.executable, "-m", "gunicorn", f"--bind={LOOPBACK}:{port}", "--workers=1"]
-    return ManagedProcess(
-        [*command, *arguments], log_path=log_path, environment=environment, port=port
-    )
 
 
 def build_celery(log_path, environment, arguments):
@@ -73,8 +67,12 @@ def deployment(app, s3_endpoint_url, tmp_path_factory):
             "redis": ManagedProcess(
                 ["redis-server", *redis_options], log_path=directory / "redis.log", port=redis_port
             ),
-            "api": build_gunicorn(directory / "api.log", environment),
-            "feed": build_gunicorn(directory / "feed.log", environment, FEED_ARGUMENTS),
+            "api": build_gunicorn(
+                API_ARGUMENTS, log_path=directory / "api.log", environment=environment
+            ),
+            "feed": build_gunicorn(
+                FEED_ARGUMENTS, log_path=directory / "feed.log", environment=environment
+            ),
             "worker": build_celery(directory / "worker.log", environment, worker_arguments),
             "beat": build_celery(directory / "beat.log", environment, beat_arguments),
         }
@@ -210,7 +208,8 @@ def test_restored_backup_serves_search_and_orders(deployment, headers, tmp_path)
         ]
         subprocess.run(["pg_restore", *restore_options, backup_path], check=True)
         environment = deployment.environment | {"DATABASE_URL": target_url}
-        with build_gunicorn(tmp_path / "api.log", environment) as api:
+        api = build_gunicorn(API_ARGUMENTS, log_path=tmp_path / "api.log", environment=environment)
+        with api:
             api.wait_for_port()
             page = call_api(api, "GET", "/catalogue", params={"search": "2.5 t&e"}).json()
             body = build_order_request([build_line(product)])

@@ -7,9 +7,10 @@ from aiosmtpd.smtp import AuthResult
 from flask import Flask
 
 import ferrule.mail
+from dev.processes import LOOPBACK
 from ferrule.adapters import MailError, RecipientRefusedError
 from ferrule.mail import SmtpMailSender
-from tests.production.servers import LOOPBACK, run_smtp_server
+from tests.production.smtp_server import run_smtp_server
 
 # aiosmtpd's option for each value of MAIL_SECURITY.
 TLS_OPTIONS = {"starttls": "tls_context", "tls": "ssl_context"}
