@@ -42,10 +42,7 @@ export const renderApp = async ({user, device: deviceState} = {}) => {
   });
   const adapters = {...standIns.adapters, crashReporter: createCrashReporter()};
   render(<App adapters={adapters} />);
-  await screen.findByRole('tab', {
-    name: 'Account',
-    includeHiddenElements: true,
-  });
+  await screen.findAllByRole('tab', {includeHiddenElements: true});
   return {adapters, device: standIns.device};
 };
 
