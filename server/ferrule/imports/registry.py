@@ -2,8 +2,11 @@
 
 from ferrule.imports.kinds import (
     accounts,
+    invoices,
     prices,
     products,
+    quotes,
+    statements,
     stock,
     store_hours,
     stores,
@@ -20,5 +23,8 @@ KINDS = {
         prices.KIND,
         stock.KIND,
         synonyms.KIND,
+        quotes.KIND,
+        invoices.KIND,
+        statements.KIND,
     )
 }

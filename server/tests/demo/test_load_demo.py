@@ -137,3 +137,36 @@ def test_one_order_holds_a_withdrawn_product(select_values):
 
 def test_loading_sends_no_mail(demo_app):
     assert demo_app.extensions["mail_sender"].messages == []
+
+
+def test_quotes_have_every_status(select_values):
+    statuses = select_values("SELECT status FROM quotes")
+
+    assert set(statuses) == {"open", "accepted", "declined", "expired"}
+
+
+def test_each_completed_order_has_an_invoice_for_its_total(select_values):
+    differences = select_values(
+        "SELECT total - (SELECT gross FROM invoices WHERE order_id = orders.id"
+        " AND type = 'invoice') FROM orders WHERE status = 'completed'"
+    )
+
+    assert set(differences) == {0}
+
+
+def test_latest_statement_shows_the_credit_note(select_values):
+    transaction_types = select_values(
+        "SELECT type FROM statement_transactions JOIN statements ON statements.id = statement_id"
+        " WHERE period_end = (SELECT max(period_end) FROM statements)"
+    )
+
+    assert set(transaction_types) == {"invoice", "credit", "payment"}
+
+
+def test_each_statement_opens_at_the_previous_closing_balance(select_values):
+    differences = select_values(
+        "SELECT opening - lag(closing, 1, 0) OVER (PARTITION BY account_id ORDER BY period_end)"
+        " FROM statements"
+    )
+
+    assert set(differences) == {0}

@@ -1,0 +1,17 @@
+"""Responses that are files."""
+
+from collections.abc import Iterable
+
+from flask import Response
+
+FILE_SCHEMA = {"type": "string", "format": "binary"}
+
+
+def build_download_response(
+    content: bytes | Iterable[bytes], mime_type: str, file_name: str
+) -> Response:
+    response = Response(content, mimetype=mime_type)
+    response.headers.set("Content-Disposition", "attachment", filename=file_name)
+    # The file belongs to one account, and the back office may correct it.
+    response.cache_control.no_store = True
+    return response
