@@ -1,12 +1,30 @@
 import {useMutation} from '@tanstack/react-query';
 import {deleteSession, deleteUser} from '~services/authService';
+import formatCount from '~utils/formatCount';
 import useDialog from './useDialog';
+import {usePendingEditCount} from './useLists';
 import useSession from './useSession';
+
+const SIGN_OUT_DIALOG = {
+  title: 'Sign out?',
+  message:
+    'Your prices, orders and account figures will be removed from this phone.',
+  confirmLabel: 'Sign out',
+};
+
+const createUnsentEditsDialog = (editCount, email) => ({
+  title: `${formatCount(editCount, 'list change')} not sent yet`,
+  message: `Unsent changes stay on this phone only, and are sent when you next sign in here as ${email}.`,
+  confirmLabel: 'Sign out anyway',
+  cancelLabel: 'Stay signed in',
+  isDestructive: true,
+});
 
 /** Returns the confirmed actions that end or delete the user's sign-in. */
 const useSignOut = () => {
   const {user, manager} = useSession();
   const {showConfirmation, showMessage} = useDialog();
+  const pendingEditCount = usePendingEditCount();
 
   const deletion = useMutation({
     mutationFn: async () => {
@@ -18,12 +36,11 @@ const useSignOut = () => {
   });
 
   const confirmSignOut = async () => {
-    const isConfirmed = await showConfirmation({
-      title: 'Sign out?',
-      message:
-        'Your prices, orders and account figures will be removed from this phone.',
-      confirmLabel: 'Sign out',
-    });
+    const isConfirmed = await showConfirmation(
+      pendingEditCount > 0
+        ? createUnsentEditsDialog(pendingEditCount, user.email)
+        : SIGN_OUT_DIALOG,
+    );
     if (isConfirmed) {
       const ending = manager.endSession();
       // Signing out works offline: the token is then deleted but not revoked.

@@ -1,4 +1,7 @@
 import cartReducer from './cartSlice';
+import listEditsReducer from './listEditsSlice';
+import listsReducer from './listsSlice';
+import offlineProductsReducer from './offlineProductsSlice';
 import {devicePreferencesSlice, userPreferencesSlice} from './preferencesSlice';
 
 /** Each reducer is stored under its own key, once for the phone. */
@@ -9,5 +12,12 @@ export const deviceReducers = {
 /** Each reducer is stored under its own key, once for each user. */
 export const userReducers = {
   cart: cartReducer,
+  listEdits: listEditsReducer,
   userPreferences: userPreferencesSlice.reducer,
+};
+
+/** These outgrow one key, so their sync code stores them under cache keys. */
+export const memoryReducers = {
+  lists: listsReducer,
+  offlineProducts: offlineProductsReducer,
 };

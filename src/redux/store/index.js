@@ -1,6 +1,6 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistReducer, persistStore} from 'redux-persist';
-import {deviceReducers, userReducers} from '~redux/reducers';
+import {deviceReducers, memoryReducers, userReducers} from '~redux/reducers';
 import {durableStorage} from '~utils/storage';
 import {DEVICE_SCOPE, getDataKey, getUserScope} from '~utils/storageKeys';
 
@@ -35,6 +35,7 @@ const openStore = async (userId, onWriteError) => {
     reducer: Object.fromEntries([
       ...persistReducers(deviceReducers, DEVICE_SCOPE),
       ...persistReducers(userReducers, getUserScope(userId)),
+      ...Object.entries(memoryReducers),
     ]),
     // redux-persist's actions carry functions, and both checks walk every line.
     middleware: getDefaultMiddleware =>

@@ -1,0 +1,74 @@
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import {useState} from 'react';
+import IconButton from '~components/Common/IconButton';
+import ScreenHeader from '~containers/layouts/ScreenHeader';
+import ScreenLayout from '~containers/layouts/ScreenLayout';
+import ProductResults from '~containers/ProductResults';
+import ProductSearchField from '~containers/ProductSearchField';
+import useAddToList from '~hooks/useAddToList';
+import {useListName} from '~hooks/useLists';
+import useToast from '~hooks/useToast';
+import ListGate from './ListGate';
+import ListTotalBar from './ListTotalBar';
+
+const AddProductsScreen = ({navigation, route}) => {
+  const {listId} = route.params;
+  const name = useListName(listId);
+  const addToList = useAddToList();
+  const {showToast} = useToast();
+  const [search, setSearch] = useState('');
+
+  const addProduct = product => {
+    const {accepted, undo} = addToList(listId, [{product, qty: 1}]);
+    if (accepted.length > 0) {
+      showToast({
+        message: `Added 1 × ${product.name}`,
+        actionLabel: 'Undo',
+        onAction: undo,
+      });
+    }
+  };
+
+  return (
+    <ScreenLayout
+      header={
+        <ScreenHeader
+          title="Add products"
+          subtitle={name && `To “${name}”`}
+          hasCartButton={false}>
+          <ProductSearchField
+            onSearch={setSearch}
+            accessory={
+              <IconButton
+                label="Scan items"
+                icon={ScanBarcode}
+                onPress={() => navigation.replace('ScanToList', {listId})}
+              />
+            }
+          />
+        </ScreenHeader>
+      }
+      footer={
+        name && (
+          <ListTotalBar
+            listId={listId}
+            action={{
+              label: 'Done',
+              variant: 'primary',
+              onPress: () => navigation.goBack(),
+            }}
+          />
+        )
+      }>
+      <ListGate listId={listId}>
+        <ProductResults
+          search={search}
+          destinationName="list"
+          onAdd={addProduct}
+        />
+      </ListGate>
+    </ScreenLayout>
+  );
+};
+
+export default AddProductsScreen;
