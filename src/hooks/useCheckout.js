@@ -1,11 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {nanoid} from '@reduxjs/toolkit';
 import {useState} from 'react';
+import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {buildOrderRequest, isChangedLine} from '~domain/cart';
 import {getFulfilmentErrors, validateFulfilment} from '~domain/fulfilment';
 import {cartActions} from '~redux/reducers/cartSlice';
-import {useCartActions} from './useCart';
+import {useCartActions, useCartSelector} from './useCart';
 import useCartRefresh from './useCartRefresh';
 import useOrderRequest from './useOrderRequest';
 import useToast from './useToast';
@@ -22,6 +23,11 @@ const useCheckout = () => {
   const [fieldErrors, setFieldErrors] = useState({});
   const [refusal, setRefusal] = useState(null);
   const [isReviewing, setIsReviewing] = useState(false);
+
+  // A refusal describes the lines that were sent, so editing them clears it.
+  const refusalMessage = useCartSelector(cart =>
+    cart.lines === refusal?.lines ? refusal.message : null,
+  );
 
   const hasChangedLines = () => getCart().lines.some(isChangedLine);
 
@@ -44,7 +50,7 @@ const useCheckout = () => {
       setIsReviewing(true);
     } else {
       setFieldErrors(getFulfilmentErrors(error.fields ?? {}));
-      setRefusal(error.message);
+      setRefusal({message: error.message, lines: getCart().lines});
     }
   };
 
@@ -58,6 +64,7 @@ const useCheckout = () => {
     if (pendingRequest || lines.length === 0) {
       return;
     }
+    Keyboard.dismiss();
     const {fields, errors} = validateFulfilment(form);
     setFieldErrors(errors ?? {});
     setRefusal(null);
@@ -82,7 +89,7 @@ const useCheckout = () => {
   return {
     fieldErrors,
     setFieldErrors,
-    refusal,
+    refusalMessage,
     isSending,
     isReviewing,
     submitOrder,

@@ -139,6 +139,18 @@ describe('submitting', () => {
     expect(await screen.findByText(CREDIT_MESSAGE)).toBeOnTheScreen();
   });
 
+  it('clears a refusal when the lines are edited', async () => {
+    server
+      .onPost('/orders')
+      .reply(403, buildError('credit_exceeded', CREDIT_MESSAGE));
+    await openCart();
+    await press('Submit order');
+    await screen.findByText(CREDIT_MESSAGE);
+    await press('Decrease quantity of Double socket');
+
+    expect(screen.queryByText(CREDIT_MESSAGE)).toBeNull();
+  });
+
   it("shows a 422 beside the field's input", async () => {
     server
       .onPost('/orders')

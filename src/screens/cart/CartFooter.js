@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Button from '~components/Common/Button';
 import Notice from '~components/Common/Notice';
+import useIsKeyboardVisible from '~hooks/useIsKeyboardVisible';
 import useIsOnline from '~hooks/useIsOnline';
 import useSession from '~hooks/useSession';
 import CartSubtotal from './CartSubtotal';
@@ -9,14 +10,33 @@ import CartSubtotal from './CartSubtotal';
 const CartFooter = ({checkout, isLocked}) => {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const {isLinked} = useSession();
-  const {refusal, isSending, submitOrder, retryOrder} = checkout;
+  const {refusalMessage, isSending, submitOrder, retryOrder} = checkout;
   const needsRetry = isLocked && !isSending;
 
+  const action = isLinked ? (
+    <Button
+      label={needsRetry ? 'Retry' : 'Submit order'}
+      disabled={!isOnline}
+      isBusy={isSending}
+      onPress={needsRetry ? retryOrder : submitOrder}
+    />
+  ) : (
+    <Button
+      label="Link account to order"
+      onPress={() => navigation.navigate('SignIn', {shouldReturn: true})}
+    />
+  );
+
+  // Above the keyboard, a small phone has room for the field and the action only.
+  if (isKeyboardVisible) {
+    return action;
+  }
   return (
     <>
       <CartSubtotal />
-      {Boolean(refusal) && <Notice message={refusal} />}
+      {Boolean(refusalMessage) && <Notice message={refusalMessage} />}
       {needsRetry && (
         <Notice
           tone="warning"
@@ -26,19 +46,7 @@ const CartFooter = ({checkout, isLocked}) => {
       {!isOnline && (
         <Notice tone="warning" icon={CloudOff} message="You're offline" />
       )}
-      {isLinked ? (
-        <Button
-          label={needsRetry ? 'Retry' : 'Submit order'}
-          disabled={!isOnline}
-          isBusy={isSending}
-          onPress={needsRetry ? retryOrder : submitOrder}
-        />
-      ) : (
-        <Button
-          label="Link account to order"
-          onPress={() => navigation.navigate('SignIn', {shouldReturn: true})}
-        />
-      )}
+      {action}
     </>
   );
 };

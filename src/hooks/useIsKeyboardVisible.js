@@ -1,0 +1,15 @@
+import {useSyncExternalStore} from 'react';
+import {Keyboard} from 'react-native';
+
+const subscribe = listener => {
+  const subscriptions = ['keyboardDidShow', 'keyboardDidHide'].map(event =>
+    Keyboard.addListener(event, listener),
+  );
+  return () => subscriptions.forEach(subscription => subscription.remove());
+};
+
+const getSnapshot = () => Keyboard.isVisible();
+
+const useIsKeyboardVisible = () => useSyncExternalStore(subscribe, getSnapshot);
+
+export default useIsKeyboardVisible;
