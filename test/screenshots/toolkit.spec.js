@@ -9,7 +9,8 @@ import {
 } from '../support/browser/toolkitDriver';
 
 test('toolkit hub and tables', async ({app, page}) => {
-  await app.launch();
+  await app.launch({device: {locationPermission: 'granted'}});
+  await expect(app.getButton(/Leeds Central/)).toBeVisible();
   await captureScreen(page, 'toolkit');
 
   await app.tap('Cable tables');
@@ -56,9 +57,16 @@ test('voltage drop', async ({app, page}) => {
 });
 
 test('cable sizing', async ({app, page}) => {
-  await app.launch({session: await createSession(DEMO_ACCOUNT)});
+  await app.launch({
+    session: await createSession(DEMO_ACCOUNT),
+    device: {locationPermission: 'granted'},
+  });
   await app.tap('Cable sizing');
   await captureScreen(page, 'cable-sizing-empty');
+
+  await app.tap(/^Breaker, /);
+  await captureScreen(page, 'cable-sizing-breaker-sheet');
+  await app.tap('Close');
 
   await app.getField('Load').fill('9.5');
   await app.getField('Run length').fill('18');

@@ -12,6 +12,7 @@ import Touchable from '~components/Common/Touchable';
 import ProductImage from '~components/Product/ProductImage';
 import {describeOfferLength} from '~domain/electrical/cableOffers';
 import {formatSize} from '~domain/electrical/figures';
+import useAnnouncement from '~hooks/useAnnouncement';
 import {sizes, spacing} from '~theme/metrics';
 import OfferSheet from './OfferSheet';
 import OfferSummary from './OfferSummary';
@@ -35,26 +36,32 @@ const useContentStyle = () => [
   {flexBasis: MIN_CONTENT_WIDTH * useWindowDimensions().fontScale},
 ];
 
-const Status = ({status, onRetry}) => (
-  <>
-    <View accessible style={useContentStyle()}>
-      <IconTile icon={STATUSES[status].icon} />
-      <View style={styles.text}>
-        <Text variant="rowTitle">Buy this cable</Text>
-        <Text variant="caption" color="textSecondary">
-          {STATUSES[status].message}
-        </Text>
+const Status = ({status, onRetry}) => {
+  const {icon, message} = STATUSES[status];
+  const contentStyle = useContentStyle();
+  useAnnouncement(status === 'error' && message);
+  return (
+    <>
+      <View accessible style={contentStyle}>
+        <IconTile icon={icon} />
+        <View style={styles.text}>
+          <Text variant="rowTitle">Buy this cable</Text>
+          <Text variant="caption" color="textSecondary">
+            {message}
+          </Text>
+        </View>
       </View>
-    </View>
-    {status === 'error' && (
-      <Button label="Retry" variant="outline" isCompact onPress={onRetry} />
-    )}
-  </>
-);
+      {status === 'error' && (
+        <Button label="Retry" variant="outline" isCompact onPress={onRetry} />
+      )}
+    </>
+  );
+};
 
 const Offers = ({offers, params, branchName, onAddToOrder, onAddToList}) => {
   const [isOpen, setIsOpen] = useState(false);
   const pendingActionRef = useRef(null);
+  const contentStyle = useContentStyle();
   const [cheapest] = offers;
 
   const openSheet = () => {
@@ -75,7 +82,7 @@ const Offers = ({offers, params, branchName, onAddToOrder, onAddToList}) => {
 
   return (
     <>
-      <Touchable onPress={openSheet} style={useContentStyle()}>
+      <Touchable onPress={openSheet} style={contentStyle}>
         <ProductImage
           url={cheapest.lines[0].product.imageUrl}
           size={sizes.touchTarget}

@@ -33,7 +33,7 @@ const CableField = ({form: {inputs, errors, changeInputs}}) => {
             onChange={setBrowsedType}
           />
           <Text variant="caption" color="textSecondary">
-            {CABLE_TYPES[type].description}. How is it installed?
+            {CABLE_TYPES[type].description}
           </Text>
         </>
       }

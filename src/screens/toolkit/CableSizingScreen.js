@@ -13,15 +13,17 @@ import useAddToOrder from '~hooks/useAddToOrder';
 import useCableOffers from '~hooks/useCableOffers';
 import useToast from '~hooks/useToast';
 import useToolInputs from '~hooks/useToolInputs';
+import useUserBranch from '~hooks/useUserBranch';
 
 const CableSizingScreen = ({navigation}) => {
   const {share} = useAdapters();
   const {showToast} = useToast();
   const addToOrder = useAddToOrder();
+  const branch = useUserBranch();
   const [inputs, changeInputs] = useToolInputs('cableSizing');
   const form = {inputs, changeInputs, ...evaluateCableSizingForm(inputs)};
   const offerParams = getOfferParams(form);
-  const {status, offers, retry} = useCableOffers(offerParams);
+  const {status, offers, retry} = useCableOffers(offerParams, branch?.id);
 
   const shareReport = () =>
     share
@@ -35,6 +37,7 @@ const CableSizingScreen = ({navigation}) => {
           status={status}
           offers={offers}
           params={offerParams}
+          branchName={branch?.name}
           onRetry={retry}
           onAddToOrder={addToOrder}
           onAddToList={lines => navigation.navigate('SaveToList', {lines})}

@@ -1,7 +1,6 @@
 import Cable from 'lucide-react-native/icons/cable';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import Cylinder from 'lucide-react-native/icons/cylinder';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Sigma from 'lucide-react-native/icons/sigma';
 import Table from 'lucide-react-native/icons/table';
 import Zap from 'lucide-react-native/icons/zap';
@@ -13,6 +12,7 @@ import ToolTile from '~components/Toolkit/ToolTile';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
 import ScrollContent from '~containers/layouts/ScrollContent';
+import FindBranchRow from './FindBranchRow';
 
 const ToolkitScreen = ({navigation}) => (
   <ScreenLayout
@@ -62,12 +62,7 @@ const ToolkitScreen = ({navigation}) => (
           subtitle="Sizes and capacities"
           onPress={() => navigation.navigate('ConduitTables')}
         />
-        <LinkRow
-          icon={MapPin}
-          title="Find a branch"
-          subtitle="Opening hours and directions"
-          onPress={() => navigation.navigate('Branches')}
-        />
+        <FindBranchRow onPress={() => navigation.navigate('Branches')} />
       </RowGroup>
     </ScrollContent>
   </ScreenLayout>

@@ -29,6 +29,6 @@ export const enterShower = async (app, page) => {
 /** Adds `count` cables of `size`, such as "6 mm²", in Conduit fill. */
 export const addConduitCables = async (app, page, {kind, size, count}) => {
   await app.tap('Add a cable');
-  await chooseInSheet(page, [kind, new RegExp(`^${size}`)]);
+  await chooseInSheet(page, [kind, new RegExp(`^${size.replace('.', '\\.')}`)]);
   await app.getField(`Quantity of ${size}`).fill(String(count));
 };
