@@ -10,10 +10,11 @@ BODY_ROUTES = [
     ("POST", "/account/link"),
     ("PUT", "/lists"),
     ("POST", "/orders"),
+    ("POST", "/quotes/1/accept"),
     ("POST", "/stores/availability"),
 ]
 SEARCH_PATHS = ["/catalogue", "/orders"]
-PAGED_PATHS = ["/catalogue", "/orders"]
+PAGED_PATHS = ["/catalogue", "/orders", "/quotes", "/invoices"]
 INVALID_BODIES = {
     "truncated": b'{"email": ',
     "not_utf_8": b'{"email": "\xff"}',
@@ -70,7 +71,7 @@ def test_forged_cursor_is_a_field_error(client, headers, path):
     assert {(r.status_code, *r.json["fields"]) for r in responses} == {(422, "cursor")}
 
 
-@pytest.mark.parametrize("path", ["/orders", "/products"])
+@pytest.mark.parametrize("path", ["/orders", "/products", "/quotes", "/invoices"])
 @pytest.mark.parametrize("row_id", ["9" * 19, "-1", "%00"])
 def test_impossible_id_answers_404(client, headers, path, row_id):
     assert client.get(f"{path}/{row_id}", headers=headers).status_code == 404

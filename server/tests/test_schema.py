@@ -2,10 +2,13 @@
 
 from decimal import Decimal
 
+import flask_migrate
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import inspect, select, text
 from sqlalchemy.exc import IntegrityError
 
+from dev.app import create_app
+from dev.databases import create_temporary_database
 from ferrule.catalogue.models import Product
 from ferrule.catalogue.pricing import ACCOUNT_PRICE
 from ferrule.database import db
@@ -67,3 +70,13 @@ def test_constraint_refuses_invalid_value(account, statement):
 
     with pytest.raises(IntegrityError):
         db.session.execute(text(statement))
+
+
+def test_migrations_downgrade_to_an_empty_schema():
+    with create_temporary_database() as database_url, create_app(database_url).app_context():
+        flask_migrate.upgrade()
+        flask_migrate.downgrade(revision="base")
+        assert inspect(db.engine).get_table_names() == ["alembic_version"]
+
+        # A function or sequence that was left behind would make this fail.
+        flask_migrate.upgrade()

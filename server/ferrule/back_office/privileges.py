@@ -15,6 +15,12 @@ PRIVILEGES_BY_TABLE = {
     "stores": READ_WRITE,
     "store_hours_exceptions": READ_WRITE,
     "stock_levels": READ_WRITE,
+    "quotes": READ_WRITE,
+    "quote_lines": READ_WRITE,
+    "invoices": READ_WRITE,
+    "invoice_lines": READ_WRITE,
+    "statements": READ_WRITE,
+    "statement_transactions": READ_WRITE,
     "trade_accounts": (
         f"SELECT (id, updated_at, {ACCOUNT_COLUMNS}), "
         f"INSERT ({ACCOUNT_COLUMNS}), UPDATE ({ACCOUNT_COLUMNS})"

@@ -79,7 +79,7 @@ class Order(Base):
         ForeignKey(User.id, ondelete="SET NULL"), index=True
     )
     client_request_id: Mapped[str]
-    source_quote_id: Mapped[BigId | None] = mapped_column(unique=True)
+    source_quote_id: Mapped[BigId | None] = mapped_column(ForeignKey("quotes.id"), unique=True)
     status: Mapped[str] = mapped_column(server_default=OrderStatus.SUBMITTED.value)
     fulfilment: Mapped[str]
     store_id: Mapped[BigId | None] = mapped_column(ForeignKey(Store.id))

@@ -54,7 +54,8 @@ def order(account, user):
 
 @pytest.fixture
 def example_row_counts(order, run_as_back_office):
-    return [run_as_back_office(example) for example in SQL_EXAMPLES]
+    # run_as_back_office gives each example a transaction of its own.
+    return [run_as_back_office(re.sub("BEGIN;|COMMIT;", "", sql)) for sql in SQL_EXAMPLES]
 
 
 @pytest.fixture
@@ -81,6 +82,22 @@ def test_status_changes_join_the_timeline(get_json, order):
     timeline = get_json(f"/orders/{order.id}")["timeline"]
 
     assert [event["status"] for event in timeline] == ["submitted", "accepted", "ready"]
+
+
+def test_published_quote_is_open(get_json):
+    [quote] = get_json("/quotes")["items"]
+
+    assert (quote["status"], quote["total"]) == ("open", "620.00")
+
+
+def test_published_invoice_moves_the_order_from_held_credit_to_the_balance(get_json):
+    account = get_json("/account")
+
+    assert (account["heldByOrders"], account["balance"]) == ("0.00", "116.40")
+
+
+def test_published_statement_is_the_latest(get_json):
+    assert get_json("/statements/latest")["closing"] == "116.40"
 
 
 @pytest.mark.parametrize(

@@ -1,4 +1,4 @@
-from datetime import timedelta
+from datetime import UTC, datetime, timedelta
 from decimal import Decimal
 
 import pytest
@@ -9,7 +9,8 @@ from ferrule.clock import get_current_time
 from ferrule.database import db
 from ferrule.notifications.delivery import send_pending_mail
 from ferrule.notifications.models import PendingMail
-from tests.factories import create_order, create_product, save_row
+from tests.billing_factories import create_quote
+from tests.factories import create_account, create_order, create_product, create_user, save_row
 from tests.support import fail_mail, run_in_parallel
 
 
@@ -88,6 +89,44 @@ def test_order_loaded_as_history_sends_no_mail(account, user, status):
     submitted_at = get_current_time() - timedelta(hours=1)
 
     create_order(account=account, user=user, status=status, submitted_at=submitted_at)
+
+    assert list_pending_mail() == []
+
+
+def test_new_quote_is_mailed_to_every_user_of_its_account(account, user, outbox):
+    colleague = create_user(account=account)
+    create_user(account=create_account())
+    create_quote(account=account, number="Q-5248", created_at=get_current_time())
+
+    run_job()
+
+    assert {(message["to"], message["subject"]) for message in outbox.messages} == {
+        (user.email, "Quotation Q-5248 is ready"),
+        (colleague.email, "Quotation Q-5248 is ready"),
+    }
+
+
+def test_quote_mail_has_its_total_and_uk_expiry(account, user, outbox):
+    expires_at = datetime(2099, 6, 30, 16, tzinfo=UTC)
+    create_quote(account=account, created_at=get_current_time(), expires_at=expires_at)
+
+    run_job()
+
+    assert "Total: £100.00 ex VAT\nValid until 30/06/2099, 17:00" in outbox.messages[0]["body"]
+
+
+@pytest.mark.parametrize(
+    ("status", "age_days", "days_left"), [("open", 5, 25), ("open", 1, -1), ("accepted", 0, 30)]
+)
+def test_quote_loaded_as_history_sends_no_mail(account, user, status, age_days, days_left):
+    now = get_current_time()
+
+    create_quote(
+        account=account,
+        status=status,
+        created_at=now - timedelta(days=age_days),
+        expires_at=now + timedelta(days=days_left),
+    )
 
     assert list_pending_mail() == []
 

@@ -7,9 +7,11 @@ import sys
 from contextlib import ExitStack
 from types import SimpleNamespace
 
+import boto3
 import pytest
 import requests
 import socketio
+from celery import Celery
 from sqlalchemy import func, select, text
 
 from dev.app import DEV_CONFIG
@@ -23,6 +25,7 @@ from dev.processes import (
 )
 from ferrule.database import db
 from ferrule.notifications.models import PendingMail
+from tests.billing_factories import create_statement
 from tests.factories import create_order, create_product
 from tests.orders.payloads import build_line, build_order_request
 from tests.production.conftest import BUCKET
@@ -172,6 +175,19 @@ def test_order_placed_while_redis_is_stopped_is_mailed_on_its_return(deployment,
 
     wait_for_empty_mail_queue()
     assert mailbox.list_subjects() == [f"We've received order {number}"]
+
+
+def test_statement_pdf_is_stored_in_s3_by_the_worker(deployment, account, s3_endpoint_url):
+    statement = create_statement(account=account)
+
+    with Celery(broker=deployment.environment["REDIS_URL"], set_as_current=False) as celery:
+        celery.send_task("run_job", ["render_missing_pdfs"])
+
+    s3 = boto3.client("s3", endpoint_url=s3_endpoint_url)
+    prefix = f"statements/{statement.id}/"
+    wait_until(lambda: s3.list_objects_v2(Bucket=BUCKET, Prefix=prefix)["KeyCount"])
+    [stored] = s3.list_objects_v2(Bucket=BUCKET, Prefix=prefix)["Contents"]
+    assert s3.get_object(Bucket=BUCKET, Key=stored["Key"])["Body"].read().startswith(b"%PDF")
 
 
 def test_log_has_the_request_id_and_no_code_or_token(deployment, mailbox):
