@@ -37,7 +37,9 @@ CATEGORY_TREE = ROOT_CATEGORIES.union(
     select(Category.id).join(ROOT_CATEGORIES, Category.parent_id == ROOT_CATEGORIES.c.id)
 )
 
-SELECT_BOUGHT_PRODUCT_IDS = (
+# Unlike IN, an array is evaluated once, and is never planned as a join that scans the products.
+CATEGORY_TREE_IDS = func.array(select(CATEGORY_TREE.c.id).scalar_subquery())
+BOUGHT_PRODUCT_IDS = func.array(
     select(OrderLine.product_id)
     .distinct()
     .join(Order)
@@ -45,13 +47,8 @@ SELECT_BOUGHT_PRODUCT_IDS = (
         Order.account_id == bindparam("account_id"),
         Order.status.not_in([OrderStatus.DRAFT, OrderStatus.CANCELLED]),
     )
+    .scalar_subquery()
 )
-
-
-def build_id_condition(column: Any, select_ids: AnySelect) -> ColumnElement[bool]:
-    """Unlike IN, an array is evaluated once, and is never planned as a join that scans products."""
-    condition: ColumnElement[bool] = column == any_(func.array(select_ids.scalar_subquery()))
-    return condition
 
 
 class FilterSet(NamedTuple):
@@ -64,9 +61,9 @@ class FilterSet(NamedTuple):
     def build_conditions(self) -> list[ColumnElement[bool]]:
         conditions = []
         if self.has_category:
-            conditions.append(build_id_condition(Product.category_id, select(CATEGORY_TREE.c.id)))
+            conditions.append(Product.category_id == any_(CATEGORY_TREE_IDS))
         if self.is_bought_before:
-            conditions.append(build_id_condition(Product.id, SELECT_BOUGHT_PRODUCT_IDS))
+            conditions.append(Product.id == any_(BOUGHT_PRODUCT_IDS))
         return conditions
 
 
@@ -121,7 +118,8 @@ def build_category_page_ids(filters: FilterSet) -> AnySelect:
 @cache
 def build_listing_select(filters: FilterSet) -> AnySelect:
     if filters.has_category and not filters.is_bought_before:
-        conditions = [build_id_condition(Product.id, build_category_page_ids(filters))]
+        page_ids = func.array(build_category_page_ids(filters).scalar_subquery())
+        conditions = [Product.id == any_(page_ids)]
     else:
         conditions = filters.build_conditions()
     statement = SELECT_PRODUCT_SUMMARIES.add_columns(

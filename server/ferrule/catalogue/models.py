@@ -37,6 +37,18 @@ UNRANKED = 1_000_000_000
 IS_ACTIVE = text("active")
 # In kB. Every search scans a GIN index's pending list, which by default grows to 4 MB.
 GIN_OPTIONS = {"gin_pending_list_limit": 256}
+# Each band of best sellers has a search index of its own, which rank_products() reads in turn.
+SALES_RANK_BANDS = ((1, 1_000), (1_001, 6_000), (6_001, 40_000))
+
+
+def build_vector_index(name: str, condition: str) -> Index:
+    return Index(
+        name,
+        "search_vector",
+        postgresql_using="gin",
+        postgresql_where=text(condition),
+        postgresql_with=GIN_OPTIONS,
+    )
 
 
 class CableType(StrEnum):
@@ -62,6 +74,7 @@ class Category(Base):
         UniqueConstraint("parent_id", "name", postgresql_nulls_not_distinct=True),
         build_not_blank_check("name"),
         CheckConstraint("parent_id <> id", name="not_own_parent"),
+        Index("ix_categories_search_vector", "search_vector", postgresql_using="gin"),
     )
 
     id: Mapped[PrimaryKey]
@@ -105,21 +118,22 @@ class Product(Base):
             "cable_size_mm2",
             postgresql_where=text("cable_type IS NOT NULL"),
         ),
-        Index("ix_products_upper_code", text("upper(code)")),
+        Index("ix_products_normalized_code", func.normalize_product_code(column("code"))),
         Index(
-            "ix_products_search_vector",
-            "search_vector",
-            postgresql_using="gin",
-            postgresql_where=IS_ACTIVE,
-            postgresql_with=GIN_OPTIONS,
-        ),
-        Index(
-            "ix_products_normalized_code",
+            "ix_products_code_trigrams",
             func.normalize_product_code(column("code")).label("normalized_code"),
             postgresql_ops={"normalized_code": "gin_trgm_ops"},
             postgresql_using="gin",
             postgresql_where=IS_ACTIVE,
             postgresql_with=GIN_OPTIONS,
+        ),
+        build_vector_index("ix_products_search_vector", "active"),
+        *(
+            build_vector_index(
+                f"ix_products_search_vector_to_rank_{last_rank}",
+                f"active AND sales_rank BETWEEN {first_rank} AND {last_rank}",
+            )
+            for first_rank, last_rank in SALES_RANK_BANDS
         ),
     )
 
@@ -152,9 +166,13 @@ class Product(Base):
     updated_at: Mapped[TimestampNow]
     search_vector: Mapped[str] = mapped_column(
         TSVECTOR,
-        Computed("build_product_vector(code, name, brand, specs)", persisted=True),
+        Computed("build_product_vector(name, brand, specs)", persisted=True),
         deferred=True,
     )
+
+
+# Lower case, without spaces, hyphens, underscores or slashes.
+NORMALIZED_CODE = func.normalize_product_code(Product.code, type_=Text)
 
 
 class AccountPrice(Base):

@@ -1,11 +1,11 @@
 from typing import Any
 
-from sqlalchemy import BigInteger, Text, any_, bindparam, func, select
+from sqlalchemy import BigInteger, Text, and_, any_, bindparam, func, select
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from ferrule.api.pagination import build_page
 from ferrule.catalogue.listing import CatalogueRequest, get_sort_key, list_products
-from ferrule.catalogue.models import Category, Product
+from ferrule.catalogue.models import NORMALIZED_CODE, Category, Product
 from ferrule.catalogue.summaries import (
     PRODUCT_COLUMNS,
     SELECT_PRODUCT_SUMMARIES,
@@ -30,11 +30,15 @@ SELECT_PRODUCTS_BY_ID = SELECT_PRODUCT_SUMMARIES.where(
 ).order_by(Product.id)
 
 SCANNED_CODE = bindparam("code", type_=Text)
+# The first comparison uses the index, and the second keeps separators significant.
+IS_SCANNED_PRODUCT_CODE = and_(
+    func.normalize_product_code(SCANNED_CODE) == NORMALIZED_CODE,
+    func.upper(SCANNED_CODE) == func.upper(Product.code),
+)
 SELECT_PRODUCTS_BY_BARCODE = (
     SELECT_PRODUCT_SUMMARIES.where(
         Product.active,
-        build_barcode_condition(SCANNED_CODE)
-        | (func.upper(Product.code) == func.upper(SCANNED_CODE)),
+        build_barcode_condition(SCANNED_CODE) | IS_SCANNED_PRODUCT_CODE,
     )
     # "+ 0" keeps the planner from walking the sales_rank index in search of a rare barcode.
     .order_by(Product.sales_rank + 0, Product.id)

@@ -3,10 +3,9 @@
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
 
-from sqlalchemy import Text, bindparam, func, select
+from sqlalchemy import text
 
 from ferrule.database import db
-from ferrule.search.models import SearchSynonymsVersion
 from ferrule.search.sizes import list_size_alternatives
 from ferrule.search.thesaurus import (
     Alternative,
@@ -16,6 +15,7 @@ from ferrule.search.thesaurus import (
 )
 
 MIN_PREFIX_LENGTH = 3
+UNIT_WORDS = frozenset(("amp", "core", "curve", "gang", "phase", "pole", "type", "way"))
 
 # One of these in a name's subject marks an accessory, unless the search has it too.
 ACCESSORY_NOUNS = (
@@ -26,12 +26,17 @@ ACCESSORY_NOUNS = (
     "tape", "tester", "tie", "tray",
 )  # fmt: skip
 
-SEARCH_TEXT = bindparam("text", type_=Text)
-SELECT_NORMALIZED_TEXT = select(
-    func.normalize_search_text(SEARCH_TEXT),
-    func.normalize_product_code(SEARCH_TEXT),
-    select(SearchSynonymsVersion.version).scalar_subquery(),
-)
+# Two words for each token tell whether it is a whole word, and whether it begins a longer one.
+SELECT_NORMALIZED_SEARCH = text("""
+    SELECT tokens, normalize_product_code(:text), (TABLE search_synonyms_version), ARRAY(
+        SELECT word FROM string_to_table(tokens, ' ') AS token, LATERAL (
+            SELECT word FROM search_words
+            WHERE word BETWEEN token AND token || '{'
+            ORDER BY word LIMIT 2
+        ) AS words
+    )
+    FROM normalize_search_text(:text) AS tokens
+""")
 
 
 @dataclass(frozen=True)
@@ -42,8 +47,13 @@ class Term:
     alternatives: list[Alternative]
 
     @property
-    def has_word(self) -> bool:
-        return any(token[0].isalpha() for token in self.phrase)
+    def words(self) -> list[str]:
+        return [token for token in self.phrase if token.isalpha()]
+
+    @property
+    def is_subject(self) -> bool:
+        """Whether the term can say what a product is, as a size or a unit cannot."""
+        return any(token[0].isalpha() and token not in UNIT_WORDS for token in self.phrase)
 
 
 @dataclass(frozen=True)
@@ -53,17 +63,18 @@ class SearchQuery:
     tokens: Phrase
     terms: list[Term]
     thesaurus: Thesaurus
+    # The first two words of the catalogue that begin with each token.
+    completions: frozenset[str]
 
 
-def parse_search(text: str) -> SearchQuery:
-    normalized_text, code, version = db.session.execute(
-        SELECT_NORMALIZED_TEXT, {"text": text}
-    ).one()
-    thesaurus = load_thesaurus(version)
+def parse_search(search_text: str) -> SearchQuery:
+    result = db.session.execute(SELECT_NORMALIZED_SEARCH, {"text": search_text})
+    normalized_text, code, synonyms_version, completions = result.one()
+    thesaurus = load_thesaurus(synonyms_version)
     tokens = tuple(normalized_text.split())
     phrases = dict.fromkeys(thesaurus.split_phrases(tokens))
     terms = [build_term(phrase, thesaurus) for phrase in phrases]
-    return SearchQuery(text, code, tokens, terms, thesaurus)
+    return SearchQuery(search_text, code, tokens, terms, thesaurus, frozenset(completions))
 
 
 def build_term(phrase: Phrase, thesaurus: Thesaurus) -> Term:
@@ -96,32 +107,37 @@ def build_tsqueries(query: SearchQuery) -> dict[str, str]:
             return f"({token}:AB | {token}mm:ABC | {token}amp:ABC)"
         return f"{token}:ABC"
 
-    word_terms = [term for term in query.terms if term.has_word] or query.terms
+    def format_exact_term(term: Term) -> str:
+        exact = [alternative for alternative in term.alternatives if alternative.is_exact]
+        if len(exact) == 1 and not query.completions.issuperset(term.words):
+            # No product can match exactly, so every match is as good as the next.
+            return format_alternatives(term.alternatives, format_anywhere)
+        return format_alternatives(exact, format_in_name)
+
+    match_query = " & ".join(
+        format_alternatives(term.alternatives, format_anywhere) for term in query.terms
+    )
+    subject_query = " | ".join(
+        format_alternatives(term.alternatives, format_in_subject)
+        for term in query.terms
+        if term.is_subject
+    )
     return {
-        "code_query": format_code_query(query.code),
-        "match_query": " & ".join(
-            format_alternatives(term.alternatives, format_anywhere) for term in query.terms
-        ),
-        "exact_query": " & ".join(
-            format_alternatives(
-                (alternative for alternative in term.alternatives if alternative.is_exact),
-                format_in_name,
-            )
-            for term in query.terms
-        ),
-        "subject_query": " | ".join(
-            format_alternatives(term.alternatives, format_in_subject) for term in word_terms
-        ),
+        "match_query": match_query,
+        "exact_query": " & ".join(map(format_exact_term, query.terms)),
+        "subject_query": subject_query or match_query,
         "accessory_query": " | ".join(f"{noun}:A" for noun in list_unrequested_accessories(query)),
     }
 
 
 def is_prefix(token: str, query: SearchQuery) -> bool:
-    """A short word is a prefix only while it is being typed, and not if it is shorthand: "cu"."""
-    return token.isalpha() and (
-        len(token) >= MIN_PREFIX_LENGTH
-        or (token == query.tokens[-1] and (token,) not in query.thesaurus.links)
-    )
+    completions = {word for word in query.completions if word.startswith(token)}
+    # A prefix is slower to look up than a word, so it is used only where it can find more.
+    if not token.isalpha() or completions == {token}:
+        return False
+    # A short word is a prefix only while it is being typed, and not if it is shorthand: "cu".
+    is_being_typed = token == query.tokens[-1] and (token,) not in query.thesaurus.links
+    return len(token) >= MIN_PREFIX_LENGTH or is_being_typed
 
 
 def format_alternatives(
@@ -132,11 +148,6 @@ def format_alternatives(
     return f"({' | '.join(phrases)})"
 
 
-def format_code_query(normalized_code: str) -> str:
-    quoted_code = normalized_code.replace("\\", "\\\\").replace("'", "''")
-    return f"'={quoted_code}'"
-
-
 def list_unrequested_accessories(query: SearchQuery) -> list[str]:
     requested_tokens = {
         token
@@ -144,4 +155,13 @@ def list_unrequested_accessories(query: SearchQuery) -> list[str]:
         for alternative in term.alternatives
         for token in alternative.phrase
     }
-    return [noun for noun in ACCESSORY_NOUNS if noun not in requested_tokens]
+    unfinished_words = tuple(
+        token
+        for token in query.tokens
+        if len(token) >= MIN_PREFIX_LENGTH and token not in query.completions
+    )
+    return [
+        noun
+        for noun in ACCESSORY_NOUNS
+        if noun not in requested_tokens and not noun.startswith(unfinished_words)
+    ]

@@ -5,11 +5,9 @@ from collections.abc import Iterator
 from itertools import islice, pairwise, product
 
 from rapidfuzz.distance import OSA, JaroWinkler
-from sqlalchemy import Text, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import text
 
 from ferrule.database import db
-from ferrule.search.models import SearchWord
 from ferrule.search.query import SearchQuery
 
 MIN_WORD_LENGTH = 3
@@ -17,6 +15,7 @@ MIN_LENGTH_FOR_TWO_EDITS = 6
 # These bound the number of rewrites, each of which costs up to four statements.
 MAX_JOINED_PAIRS = 6
 MAX_RESPELLINGS = 4
+MAX_PHRASE_COMPLETIONS = 2
 MAX_SINGLE_OMISSIONS = 3
 
 # Words that people add and catalogues often omit. None names a type of product or a rating.
@@ -27,46 +26,67 @@ DESCRIPTORS = frozenset((
     "wall", "white", "wire", "yellow",
 ))  # fmt: skip
 
-SELECT_WORDS = select(func.array_agg(SearchWord.word)).where(
-    (func.left(SearchWord.word, 1) == any_(bindparam("initials", type_=ARRAY(Text))))
-    | (SearchWord.word == any_(bindparam("suffixes", type_=ARRAY(Text))))
-)
+SELECT_WORDS = text("""
+    SELECT ARRAY(
+        SELECT word FROM unnest(CAST(:initials AS text[])) AS initial, LATERAL (
+            SELECT word FROM search_words WHERE word BETWEEN initial AND initial || '{' OFFSET 0
+        ) AS words
+        UNION ALL SELECT word FROM search_words WHERE word = ANY (CAST(:suffixes AS text[]))
+    )
+""")
+# No spelling of a product code is better than the one typed.
+CODE_PATTERN = re.compile(r"(?=\S*\d)\w+(?:[-/]\w+)+")
 
 
 def generate_rewrites(query: SearchQuery) -> Iterator[str]:
     """Yield search texts to try in place of `query`, the most likely first."""
-    text = query.text.lower()
+    search = query.text.lower()
+    if CODE_PATTERN.fullmatch(search):
+        return
     vocabulary = load_vocabulary(query)
 
     for first, second in islice(pairwise(query.tokens), MAX_JOINED_PAIRS):
         if first + second in vocabulary:
-            yield re.sub(rf"\b{first}\W+(?={second})", first, text)
+            yield re.sub(rf"\b{first}\W+(?={second})", first, search)
 
     unknown_words = find_unknown_words(query, vocabulary)
-    respellings = list_respellings(text, unknown_words, vocabulary)
+    respellings = list_respellings(search, unknown_words, vocabulary)
     # An unknown word may be a brand that the supplier does not stock.
-    shortened = [replace_words(text, dict.fromkeys(unknown_words, ""))]
+    shortened = [replace_words(search, dict.fromkeys(unknown_words, ""))]
     shortened += list_without_descriptors(respellings[0])
-    for rewrite in dict.fromkeys(respellings + shortened):
+    for rewrite in dict.fromkeys(respellings + list_phrase_completions(query) + shortened):
         # Sizes alone do not say which product was meant.
-        if rewrite != text and re.search(r"(?<![\d.a-z])[a-z]", rewrite):
+        if rewrite != search and re.search(r"(?<![\d.a-z])[a-z]", rewrite):
             yield rewrite
 
 
-def list_respellings(text: str, unknown_words: list[str], vocabulary: set[str]) -> list[str]:
+def list_respellings(search: str, unknown_words: list[str], vocabulary: set[str]) -> list[str]:
     """Return at least one text. A word that has no correction is left out."""
     corrections = [list_corrections(word, vocabulary) or [""] for word in unknown_words]
     return [
-        replace_words(text, dict(zip(unknown_words, choice, strict=True)))
+        replace_words(search, dict(zip(unknown_words, choice, strict=True)))
         for choice in islice(product(*corrections), MAX_RESPELLINGS)
     ]
 
 
-def list_without_descriptors(text: str) -> list[str]:
+def list_phrase_completions(query: SearchQuery) -> list[str]:
+    """Complete a partly typed synonym: "choc bl" becomes "choc block"."""
+    search = query.text.lower()
+    endings = [" ".join(search.split()[-word_count:]) for word_count in (1, 2)]
+    completions = {
+        search + phrase.removeprefix(ending)
+        for phrase in map(" ".join, query.thesaurus.links)
+        for ending in endings
+        if len(ending) >= MIN_WORD_LENGTH and phrase.startswith(ending)
+    }
+    return sorted(completions)[:MAX_PHRASE_COMPLETIONS]
+
+
+def list_without_descriptors(search: str) -> list[str]:
     """Leave out one descriptor at a time, the last first, and then all of them."""
-    descriptors = [word for word in reversed(text.split()) if word in DESCRIPTORS]
+    descriptors = [word for word in reversed(search.split()) if word in DESCRIPTORS]
     omissions = [*([word] for word in descriptors[:MAX_SINGLE_OMISSIONS]), descriptors]
-    return [replace_words(text, dict.fromkeys(words, "")) for words in omissions]
+    return [replace_words(search, dict.fromkeys(words, "")) for words in omissions]
 
 
 def load_vocabulary(query: SearchQuery) -> set[str]:
@@ -76,7 +96,7 @@ def load_vocabulary(query: SearchQuery) -> set[str]:
     suffixes = {word[index:] for word in words for index in range(MIN_WORD_LENGTH, len(word))}
     parameters = {"initials": list(initials), "suffixes": list(suffixes)}
     return {
-        *(db.session.scalar(SELECT_WORDS, parameters) or ()),
+        *(db.session.scalar(SELECT_WORDS, parameters)),
         *(word for word in query.thesaurus.words if word[0] in initials),
     }
 
@@ -119,6 +139,6 @@ def list_corrections(word: str, vocabulary: set[str]) -> list[str]:
     )
 
 
-def replace_words(text: str, replacements: dict[str, str]) -> str:
-    replaced_text = re.sub("[a-z]+", lambda match: replacements.get(match[0], match[0]), text)
+def replace_words(search: str, replacements: dict[str, str]) -> str:
+    replaced_text = re.sub("[a-z]+", lambda match: replacements.get(match[0], match[0]), search)
     return " ".join(replaced_text.split())

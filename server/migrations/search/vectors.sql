@@ -76,10 +76,8 @@ END
 $$;
 
 -- Weights: A the brand and the name's subject, B the rest of the name ("for ...", "with ..."),
--- C tokens derived from the name, D specs and the "earth" of twin and earth. The code is one lexeme
--- with a leading "=".
-CREATE FUNCTION public.build_product_vector(code text, name text, brand text, specs jsonb)
-RETURNS tsvector
+-- C tokens derived from the name, D specs and the "earth" of twin and earth.
+CREATE FUNCTION public.build_product_vector(name text, brand text, specs jsonb) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 DECLARE
     subject_length integer := length((regexp_split_to_array(
@@ -101,8 +99,7 @@ BEGIN
             ' ',
             public.extract_spec_tokens(specs, name_tokens),
             CASE WHEN name_tokens LIKE '%andearth%' THEN 'earth' END
-        ), 'D')
-        || array_to_tsvector(ARRAY['=' || public.normalize_product_code(code)]);
+        ), 'D');
 END
 $$;
 

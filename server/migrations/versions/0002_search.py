@@ -57,23 +57,36 @@ def create_product_indexes() -> None:
         ["cable_type", "cable_size_mm2"],
         postgresql_where=sa.text("cable_type IS NOT NULL"),
     )
-    op.create_index("ix_products_upper_code", "products", [sa.text("upper(code)")])
     op.create_index(
-        "ix_products_search_vector",
+        "ix_products_normalized_code", "products", [sa.text("normalize_product_code(code)")]
+    )
+
+
+def create_gin_index(name: str, expression: str, condition: str) -> None:
+    op.create_index(
+        name,
         "products",
-        ["search_vector"],
+        [sa.text(expression)],
         postgresql_using="gin",
-        postgresql_where=IS_ACTIVE,
+        postgresql_where=sa.text(condition),
         postgresql_with={"gin_pending_list_limit": 256},
     )
+
+
+def create_search_indexes() -> None:
     op.create_index(
-        "ix_products_normalized_code",
-        "products",
-        [sa.text("normalize_product_code(code) gin_trgm_ops")],
-        postgresql_using="gin",
-        postgresql_where=IS_ACTIVE,
-        postgresql_with={"gin_pending_list_limit": 256},
+        "ix_categories_search_vector", "categories", ["search_vector"], postgresql_using="gin"
     )
+    create_gin_index(
+        "ix_products_code_trigrams", "normalize_product_code(code) gin_trgm_ops", "active"
+    )
+    create_gin_index("ix_products_search_vector", "search_vector", "active")
+    for first_rank, last_rank in [(1, 1000), (1001, 6000), (6001, 40000)]:
+        create_gin_index(
+            f"ix_products_search_vector_to_rank_{last_rank}",
+            "search_vector",
+            f"active AND sales_rank BETWEEN {first_rank} AND {last_rank}",
+        )
 
 
 def create_synonyms() -> None:
@@ -104,22 +117,21 @@ def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     execute_script("normalization.sql")
     execute_script("vectors.sql")
-    add_vector_column("products", "build_product_vector(code, name, brand, specs)")
+    add_vector_column("products", "build_product_vector(name, brand, specs)")
     add_vector_column("categories", "build_category_vector(name)")
     create_product_indexes()
+    create_search_indexes()
     op.create_table("search_words", sa.Column("word", sa.Text(collation="C"), primary_key=True))
     execute_script("vocabulary.sql")
+    execute_script("ranking.sql")
     create_synonyms()
 
 
 def downgrade() -> None:
-    op.execute(
-        "DROP INDEX ix_products_by_sales_rank, ix_products_by_category, ix_products_cables,"
-        " ix_products_upper_code"
-    )
+    op.execute("DROP INDEX ix_products_by_sales_rank, ix_products_by_category, ix_products_cables")
     # CASCADE drops the triggers, the vector columns and the other indexes.
     op.execute(
-        "DROP FUNCTION update_search_synonyms_version, update_search_words,"
+        "DROP FUNCTION rank_products, update_search_synonyms_version, update_search_words,"
         " delete_unused_search_words, extract_search_words, build_category_vector,"
         " build_product_vector, extract_spec_tokens, derive_search_tokens, build_weighted_vector,"
         " normalize_product_code, normalize_search_text, split_search_text CASCADE"

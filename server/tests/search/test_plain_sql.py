@@ -97,12 +97,12 @@ def test_added_synonym_applies_to_the_next_search(search):
 
 
 def test_deactivated_synonym_stops_applying(search):
-    create_product(name="Lever Connector")
-    assert search("wago") == ["Lever Connector"]
+    create_product(name="Flexible Conduit")
+    assert search("kopex") == ["Flexible Conduit"]
 
-    execute_sql("UPDATE search_synonyms SET active = false WHERE term = 'wago'")
+    execute_sql("UPDATE search_synonyms SET active = false WHERE term = 'kopex'")
 
-    assert search("wago") == []
+    assert search("kopex") == []
 
 
 @pytest.mark.parametrize(("relation", "expected"), [("one_way", []), ("equivalent", ["Gizmo"])])

@@ -1,5 +1,7 @@
 import pytest
 
+from ferrule.catalogue.models import UNRANKED
+from tests.catalogue.support import read_all_pages
 from tests.factories import create_category, create_product
 
 
@@ -67,3 +69,22 @@ def test_shorter_name_ranks_first_among_unranked_siblings(search):
     create_product(name="Socket White")
 
     assert search("socket") == ["Socket White", "Socket Brushed Steel"]
+
+
+def test_order_holds_across_pages_and_bands_of_best_sellers(client):
+    band_edges = [1, 1_000, 1_001, 6_000, 6_001, 40_000, 40_001, UNRANKED]
+    category = create_category()
+    exact_code = create_product(code="CONDUIT", name="Conduit", category=category)
+    products, accessories = (
+        [
+            create_product(name=name, sales_rank=sales_rank, category=category)
+            for sales_rank in band_edges
+            for _ in range(4)
+        ]
+        for name in ("Conduit", "Conduit Saddle")
+    )
+
+    pages = read_all_pages(client, search="conduit")
+
+    expected_ids = [str(product.id) for product in (exact_code, *products, *accessories)]
+    assert [item["id"] for page in pages for item in page] == expected_ids

@@ -17,6 +17,7 @@ def read_result(client, text):
         ("dobule pole swich", "double pole switch", "DP Switch"),
         ("henly block", "henley block", "Service Connector Block"),
         ("unistr", "unistrut", "Slotted Channel"),
+        ("choc bl", "choc block", "Connector Strip"),
         ("cabletray", "cable tray", "Cable Tray"),
         ("pad lock", "padlock", "Padlock"),
     ],
