@@ -39,7 +39,7 @@ CATEGORY_TREE = ROOT_CATEGORIES.union(
 
 # Unlike IN, an array is evaluated once, and is never planned as a join that scans the products.
 CATEGORY_TREE_IDS = func.array(select(CATEGORY_TREE.c.id).scalar_subquery())
-BOUGHT_PRODUCT_IDS = func.array(
+SELECT_BOUGHT_PRODUCT_IDS = (
     select(OrderLine.product_id)
     .distinct()
     .join(Order)
@@ -47,8 +47,8 @@ BOUGHT_PRODUCT_IDS = func.array(
         Order.account_id == bindparam("account_id"),
         Order.status.not_in([OrderStatus.DRAFT, OrderStatus.CANCELLED]),
     )
-    .scalar_subquery()
 )
+BOUGHT_PRODUCT_IDS = func.array(SELECT_BOUGHT_PRODUCT_IDS.scalar_subquery())
 
 
 class FilterSet(NamedTuple):
