@@ -64,12 +64,12 @@ const ProductResults = ({
   }, [search, categoryId, isBoughtBefore]);
 
   const openProduct = useStableCallback(product => {
-    saveSearch(search);
+    saveSearch(correctedSearch ?? search);
     Keyboard.dismiss();
     navigation.navigate('Product', {productId: product.id});
   });
   const addProduct = useStableCallback(product => {
-    saveSearch(search);
+    saveSearch(correctedSearch ?? search);
     onAdd(product);
   });
   const renderItem = useCallback(
@@ -119,9 +119,7 @@ const ProductResults = ({
               icon={SearchX}
               title="No products match"
               message={
-                onClearFilters
-                  ? 'There may be more in the rest of the catalogue.'
-                  : 'Try fewer words, a size or a product code.'
+                !onClearFilters && 'Try fewer words, a size or a product code.'
               }
               action={
                 onClearFilters && {

@@ -1,20 +1,21 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useState} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import SearchField from '~components/Common/SearchField';
 
 const DEBOUNCE_MS = 200;
 
 /**
  * Holds the typed text, so that a keystroke re-renders nothing else, and passes
- * it to `onSearch` when typing pauses. `ref.current.setSearch(text)` replaces it.
+ * it to `onSearch` when typing pauses. `ref` has `setSearch(text)` and `focus()`.
  */
-const ProductSearchField = ({
-  ref,
-  initialSearch = '',
-  onSearch,
-  onSubmit,
-  ...props
-}) => {
-  const [text, setText] = useState(initialSearch);
+const ProductSearchField = ({ref, onSearch, onSubmit, ...props}) => {
+  const [text, setText] = useState('');
+  const inputRef = useRef(null);
   const reportSearch = useEffectEvent(() => onSearch(text.trim()));
 
   useEffect(() => {
@@ -26,11 +27,16 @@ const ProductSearchField = ({
     setText(nextText);
     onSearch(nextText.trim());
   };
-  useImperativeHandle(ref, () => ({setSearch}));
+  useImperativeHandle(ref, () => ({
+    setSearch,
+    focus: () => inputRef.current.focus(),
+  }));
 
   return (
     <SearchField
-      label="Search name, code or “2.5 t&e”"
+      ref={inputRef}
+      label="Search by name, code or “2.5 t&e”"
+      placeholder="Name, code or “2.5 t&e”"
       value={text}
       onChangeText={setText}
       onSubmitEditing={() => {

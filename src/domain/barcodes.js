@@ -1,6 +1,19 @@
+import Joi from 'joi';
+
 const GTIN = /^(\d{8}|\d{12,14})$/;
 const GTIN_LENGTH = 14;
 const SPACED_DIGITS = /^[\d\s-]+$/;
+const MAX_CODE_LENGTH = 80;
+
+export const typedCodeFormSchema = Joi.object({
+  code: Joi.string()
+    .trim()
+    .max(MAX_CODE_LENGTH)
+    .pattern(/[a-z\d]/i)
+    .messages({'*': 'Enter a barcode or a product code'}),
+});
+
+export const isGtin = code => GTIN.test(code);
 
 /**
  * Returns the form in which codes are compared, as the database's
@@ -8,7 +21,7 @@ const SPACED_DIGITS = /^[\d\s-]+$/;
  */
 export const normalizeBarcode = code => {
   const trimmedCode = code.trim();
-  return GTIN.test(trimmedCode)
+  return isGtin(trimmedCode)
     ? trimmedCode.padStart(GTIN_LENGTH, '0')
     : trimmedCode.toUpperCase();
 };
@@ -17,7 +30,7 @@ export const normalizeBarcode = code => {
 export const cleanTypedCode = text => {
   const digits = text.replace(/\D/g, '');
   const isSpacedGtin = SPACED_DIGITS.test(text) && digits.length >= 12;
-  return isSpacedGtin && GTIN.test(digits) ? digits : text.trim();
+  return isSpacedGtin && isGtin(digits) ? digits : text.trim();
 };
 
 /** True if `code` is a barcode of `product`, or its product code. */

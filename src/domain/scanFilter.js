@@ -18,6 +18,7 @@ const createScanFilter = () => {
   let lastScanAt = -Infinity;
   let heldCode = null;
   let heldAt = -Infinity;
+  let pausedAt = Infinity;
   let isRepeatAllowed = false;
 
   const countFrame = (codes, now) => {
@@ -57,9 +58,14 @@ const createScanFilter = () => {
       isRepeatAllowed = false;
       return code;
     },
-    /** Restarts the hold after a pause, in which the label may not have moved. */
+    /** Stops the hold's clock: the label may not move while frames are ignored. */
+    pauseHold: now => {
+      pausedAt = now;
+    },
     resumeHold: now => {
-      heldAt = now;
+      if (pausedAt - heldAt < DEBOUNCE_MS) {
+        heldAt = now;
+      }
     },
     /** Lets the hold expire even if the label stays in view. */
     allowRepeat: () => {

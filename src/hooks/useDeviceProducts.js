@@ -1,7 +1,9 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
 import {hasCode} from '~domain/barcodes';
 import {searchProducts} from '~domain/productSearch';
+import {selectProductsById} from '~redux/selectors/listSelectors';
 
 /** Extracts the products from the data of a query, by the root of its key. */
 const PRODUCT_EXTRACTORS = {
@@ -50,14 +52,19 @@ const deduplicateProducts = products => {
 
 /**
  * Returns synchronous lookups over every product on the device: the offline
- * product store and the query cache. Each product has `savedAt`.
+ * product store and the query cache. `savedAt` is the time of each product's
+ * price in ms, or 0 if that is unknown.
  */
 const useDeviceProducts = () => {
   const queryClient = useQueryClient();
+  const storedProductsById = useSelector(selectProductsById);
 
   return useMemo(() => {
     const listProducts = () =>
-      deduplicateProducts(listCachedProducts(queryClient));
+      deduplicateProducts([
+        ...Object.values(storedProductsById),
+        ...listCachedProducts(queryClient),
+      ]);
     const listActiveProducts = () =>
       listProducts().filter(product => product.active);
     return {
@@ -66,7 +73,7 @@ const useDeviceProducts = () => {
         listActiveProducts().filter(product => hasCode(product, code)),
       search: text => searchProducts(listActiveProducts(), text),
     };
-  }, [queryClient]);
+  }, [queryClient, storedProductsById]);
 };
 
 export default useDeviceProducts;

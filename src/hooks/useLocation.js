@@ -38,7 +38,7 @@ export const useLocation = () => {
 
 /** Returns `requestLocation()`, which may prompt and updates useLocation. */
 export const useLocationRequest = () => {
-  const {geolocation} = useAdapters();
+  const {geolocation, settings} = useAdapters();
   const queryClient = useQueryClient();
   const {mutate, isPending, isIdle} = useMutation({
     mutationFn: () => readLocation(geolocation, true),
@@ -48,5 +48,13 @@ export const useLocationRequest = () => {
       queryClient.setQueryData(LOCATION_KEY, location);
     },
   });
-  return {requestLocation: mutate, hasAnswer: !isIdle && !isPending};
+  const openSettings = async () => {
+    await settings.openSettings();
+    await queryClient.invalidateQueries({queryKey: LOCATION_KEY});
+  };
+  return {
+    requestLocation: mutate,
+    openSettings,
+    hasAnswer: !isIdle && !isPending,
+  };
 };

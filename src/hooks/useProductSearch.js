@@ -65,7 +65,8 @@ const useProductSearch = ({
     const correctedSearch = query.data?.pages[0].correctedSearch ?? null;
     return {query, products, correctedSearch, isFromDevice: false};
   }
-  const savedAt = Math.min(...deviceMatches.map(match => match.savedAt));
+  const saveTimes = deviceMatches.map(match => match.savedAt).filter(Boolean);
+  const savedAt = saveTimes.length > 0 ? Math.min(...saveTimes) : 0;
   return {
     query: withFallbackData(query, deviceMatches, savedAt),
     products: deviceMatches,

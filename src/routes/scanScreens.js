@@ -1,3 +1,6 @@
-export const scanScreens = {};
+import ScanScreen from '~screens/scan/ScanScreen';
+import ScanToListScreen from '~screens/scan/ScanToListScreen';
 
-export const scanRootScreens = {};
+export const scanScreens = {Scan: ScanScreen};
+
+export const scanRootScreens = {ScanToList: ScanToListScreen};

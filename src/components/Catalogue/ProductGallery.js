@@ -1,22 +1,26 @@
 import {useState} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Touchable from '~components/Common/Touchable';
 import ProductImage from '~components/Product/ProductImage';
 import useColors from '~hooks/useColors';
 import {radius, sizes, spacing} from '~theme/metrics';
 
-const GALLERY_HEIGHT = 190;
+// Leaves the name and the price in view on a short phone.
+const WINDOW_HEIGHT_FRACTION = 0.22;
 
 /** One large picture and, if `urls` holds several, a thumbnail of each. */
 const ProductGallery = ({urls}) => {
   const colors = useColors();
+  const height = Math.round(
+    useWindowDimensions().height * WINDOW_HEIGHT_FRACTION,
+  );
   const [selectedUrl, setSelectedUrl] = useState(null);
   const visibleUrl = urls.includes(selectedUrl) ? selectedUrl : urls[0];
   return (
-    <View style={styles.gallery}>
+    <View style={[styles.gallery, {height}]}>
       <ProductImage
         url={visibleUrl}
-        size={GALLERY_HEIGHT}
+        size={height}
         style={[styles.picture, {borderColor: colors.border}]}
       />
       {urls.length > 1 && (
@@ -50,7 +54,7 @@ const ProductGallery = ({urls}) => {
 };
 
 const styles = StyleSheet.create({
-  gallery: {flexDirection: 'row', gap: spacing.small, height: GALLERY_HEIGHT},
+  gallery: {flexDirection: 'row', gap: spacing.small},
   picture: {
     borderRadius: radius.card,
     borderWidth: 1,

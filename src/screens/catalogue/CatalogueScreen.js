@@ -39,8 +39,8 @@ const CatalogueScreen = ({navigation, route}) => {
   useEffect(() => {
     if (requestedSearch !== undefined) {
       setFilters(NO_FILTERS);
-      setIsSearching(true);
       searchFieldRef.current.setSearch(requestedSearch);
+      searchFieldRef.current.focus();
       navigation.setParams({search: undefined});
     }
   }, [requestedSearch, navigation]);
@@ -122,7 +122,7 @@ const CatalogueScreen = ({navigation, route}) => {
 const styles = StyleSheet.create({
   filters: {
     gap: spacing.small,
-    paddingBottom: spacing.small,
+    paddingBottom: spacing.tight,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.gap,
   },
@@ -130,7 +130,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     gap: spacing.gap - 2,
     padding: spacing.gutter,
-    paddingTop: spacing.tight,
+    paddingTop: spacing.small,
   },
 });
 

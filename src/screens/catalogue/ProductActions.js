@@ -33,7 +33,7 @@ const ProductActions = ({product}) => {
           variant="caption"
           color="textSecondary"
           maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
-          {`${qty} × ${unitPrice} = ${total}`}
+          {qty === 1 ? unitPrice : `${qty} × ${unitPrice} = ${total}`}
         </Text>
         {cartLine && (
           <Text

@@ -31,7 +31,7 @@ const BranchCard = memo(({branch, hasActions, onOpen, ...summaryProps}) => {
 const BranchesScreen = ({navigation}) => {
   const {query, branches, userBranch} = useBranches();
   const {position, failureReason} = useLocation();
-  const {requestLocation, hasAnswer} = useLocationRequest();
+  const {requestLocation, openSettings, hasAnswer} = useLocationRequest();
   const now = useCurrentMinute();
   const [search, setSearch] = useState('');
   const matches = useMemo(
@@ -75,6 +75,7 @@ const BranchesScreen = ({navigation}) => {
             <LocationNotice
               failureReason={failureReason}
               isLocating={!hasAnswer}
+              onOpenSettings={openSettings}
               onRetry={() => requestLocation()}
             />
           )

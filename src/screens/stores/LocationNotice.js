@@ -1,7 +1,6 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import Notice from '~components/Common/Notice';
-import useAdapters from '~hooks/useAdapters';
 
 const MESSAGES_BY_REASON = {
   denied: 'Allow location to see the nearest first',
@@ -10,8 +9,12 @@ const MESSAGES_BY_REASON = {
 };
 
 /** Explains why the branches are listed alphabetically. */
-const LocationNotice = ({failureReason, isLocating, onRetry}) => {
-  const {settings} = useAdapters();
+const LocationNotice = ({
+  failureReason,
+  isLocating,
+  onRetry,
+  onOpenSettings,
+}) => {
   if (isLocating) {
     return (
       <Notice tone="info" icon={LocateFixed} message="Finding your location…" />
@@ -24,7 +27,7 @@ const LocationNotice = ({failureReason, isLocating, onRetry}) => {
       icon={LocateOff}
       message={MESSAGES_BY_REASON[failureReason]}
       actionLabel={isDenied ? 'Open settings' : 'Try again'}
-      onAction={isDenied ? () => settings.openSettings() : onRetry}
+      onAction={isDenied ? onOpenSettings : onRetry}
     />
   );
 };

@@ -20,7 +20,11 @@ const createCamera = () => {
     scans,
     showFrames,
     allowRepeat: filter.allowRepeat,
-    resumeHold: () => filter.resumeHold(now),
+    pauseFor: milliseconds => {
+      filter.pauseHold(now);
+      now += milliseconds;
+      filter.resumeHold(now);
+    },
     skipTime: milliseconds => {
       now += milliseconds;
     },
@@ -110,10 +114,18 @@ describe('a held label', () => {
   it('stays held across a pause', () => {
     const camera = createCamera();
     camera.showFrames([SOCKET], 3);
-    camera.skipTime(60000);
-    camera.resumeHold();
+    camera.pauseFor(60000);
     camera.showFrames([SOCKET], 100);
     expect(camera.scans).toEqual([SOCKET]);
+  });
+
+  it('is not held again by a pause after it left the view', () => {
+    const camera = createCamera();
+    camera.showFrames([SOCKET], 3);
+    camera.showFrames([], 20);
+    camera.pauseFor(60000);
+    camera.showFrames([SOCKET], 3);
+    expect(camera.scans).toEqual([SOCKET, SOCKET]);
   });
 
   it('is accepted once more when a repeat is allowed', () => {

@@ -1,0 +1,45 @@
+import {useRef, useState} from 'react';
+import Button from '~components/Common/Button';
+import Sheet from '~components/Common/Sheet';
+import TextField from '~components/Common/TextField';
+import {cleanTypedCode, typedCodeFormSchema} from '~domain/barcodes';
+import useForm from '~hooks/useForm';
+
+/**
+ * Takes a typed code. It opens as it mounts, and once closed calls `onClosed`
+ * with the code, or with null if dismissed.
+ */
+const TypedCodeSheet = ({submitLabel, onClosed}) => {
+  const [isOpen, setIsOpen] = useState(true);
+  const codeRef = useRef(null);
+  const {getFieldProps, submitForm} = useForm({
+    schema: typedCodeFormSchema,
+    initialValues: {code: ''},
+    onSubmit: ({code}) => {
+      codeRef.current = cleanTypedCode(code);
+      setIsOpen(false);
+    },
+  });
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title="Type a code"
+      onClose={() => setIsOpen(false)}
+      onClosed={() => onClosed(codeRef.current)}
+      footer={<Button label={submitLabel} onPress={submitForm} />}>
+      <TextField
+        label="Barcode or product code"
+        hint="The digits under the bars, or the code on the shelf label"
+        autoCapitalize="characters"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="go"
+        onSubmitEditing={submitForm}
+        {...getFieldProps('code')}
+      />
+    </Sheet>
+  );
+};
+
+export default TypedCodeSheet;

@@ -1,0 +1,34 @@
+import ScreenHeader from '~containers/layouts/ScreenHeader';
+import ScreenLayout from '~containers/layouts/ScreenLayout';
+import {useListName} from '~hooks/useLists';
+import ListGate from '~screens/lists/ListGate';
+import Scanner from './Scanner';
+
+const TITLE = 'Scan to list';
+
+const ScanToListScreen = ({navigation, route}) => {
+  const {listId} = route.params;
+  const listName = useListName(listId);
+
+  if (listName === undefined) {
+    return (
+      <ScreenLayout header={<ScreenHeader title={TITLE} />}>
+        <ListGate listId={listId} />
+      </ScreenLayout>
+    );
+  }
+  return (
+    <Scanner
+      isContinuous
+      listId={listId}
+      headerProps={{
+        title: TITLE,
+        subtitle: listName,
+        onBack: () => navigation.goBack(),
+      }}
+      onSearch={() => navigation.replace('AddProducts', {listId})}
+    />
+  );
+};
+
+export default ScanToListScreen;

@@ -1,0 +1,88 @@
+import {createAccount, createSession} from '../support/browser/apiDriver';
+import {expect, test} from '../support/browser/appDriver';
+import captureLoadingStates from '../support/browser/captureLoadingStates';
+import captureScreen from '../support/browser/captureScreen';
+
+const BRANCH_COUNT = 400;
+
+const openBranches = async (app, device) => {
+  await app.launch({device});
+  await app.tap(/^Branches$/);
+};
+
+/** Sets the clock to 16:40 next Monday, when some branches are about to close. */
+const setLateAfternoon = page => {
+  const date = new Date();
+  date.setDate(date.getDate() + 8 - (date.getDay() || 7));
+  date.setHours(16, 40);
+  return page.clock.setFixedTime(date);
+};
+
+test('branches', async ({app, page}) => {
+  await setLateAfternoon(page);
+  await openBranches(app);
+  await expect(app.getButton('Directions')).toBeVisible();
+  await captureScreen(page, 'branches');
+
+  await app.tap(/^Halifax/);
+  await app.tap('Make this my branch');
+  await captureScreen(page, 'branch');
+
+  await app.getText('Holidays and changes').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'branch-hours');
+});
+
+test('branches without location', async ({app, page}) => {
+  await openBranches(app, {promptAnswer: 'denied'});
+  await expect(app.getButton('Open settings')).toBeVisible();
+  await captureScreen(page, 'branches-denied');
+
+  await page.getByRole('searchbox').fill('Truro');
+  await captureScreen(page, 'branches-no-match');
+
+  await openBranches(app, {locationPermission: 'timeout'});
+  await expect(app.getButton('Try again')).toBeVisible();
+  await app.setDevice({isOnline: false});
+  await captureScreen(page, 'branches-offline');
+});
+
+test('branches while loading', ({app, page}) =>
+  captureLoadingStates({
+    app,
+    page,
+    name: 'branches',
+    urlPattern: '**/stores',
+    open: device => openBranches(app, device),
+  }));
+
+test('collection picker with 400 branches', async ({app, page}) => {
+  await page.route('**/stores', async route => {
+    const response = await route.fetch();
+    const {items} = await response.json();
+    for (let index = items.length; index < BRANCH_COUNT; index += 1) {
+      items.push({
+        ...items[0],
+        id: `9${index}`,
+        name: `Depot ${index}`,
+        lat: 51,
+      });
+    }
+    await route.fulfill({response, json: {items}});
+  });
+  await app.launch({
+    session: await createSession(await createAccount()),
+    device: {locationPermission: 'granted'},
+  });
+  await app.openTab('Catalogue');
+  await page.getByRole('searchbox').fill('downlight');
+  await expect(app.getButton(/, DLG-FW,/)).toBeVisible();
+  for (const index of [0, 1, 2, 3]) {
+    await app
+      .getButton(/^Add .* to order$/)
+      .nth(index)
+      .dispatchEvent('click');
+  }
+  await app.tap('View order');
+  await app.tap(/^Leeds Central.*in stock/);
+  await captureScreen(page, 'collection-picker');
+});
