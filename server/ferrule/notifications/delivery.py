@@ -1,7 +1,8 @@
 import logging
 from datetime import datetime, timedelta
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
+from sqlalchemy.orm import aliased
 
 from ferrule.adapters import RecipientRefusedError, get_mail_sender
 from ferrule.auth.models import User
@@ -38,10 +39,17 @@ def send_pending_mail(now: datetime) -> None:
 
 
 def lock_next_mail(now: datetime) -> PendingMail | None:
-    """SKIP LOCKED gives each message to one worker only."""
+    """SKIP LOCKED gives each message to one worker only.
+
+    A message waits for its user's earlier ones, so a retried "ready" never follows "cancelled".
+    """
+    earlier_mail = aliased(PendingMail)
+    has_earlier_mail = exists().where(
+        earlier_mail.user_id == PendingMail.user_id, earlier_mail.id < PendingMail.id
+    )
     return db.session.scalar(
         select(PendingMail)
-        .where(PendingMail.next_attempt_at <= now)
+        .where(PendingMail.next_attempt_at <= now, ~has_earlier_mail)
         .order_by(PendingMail.id)
         .limit(1)
         .with_for_update(skip_locked=True)

@@ -16,7 +16,7 @@ class PendingMail(Base):
     )
 
     id: Mapped[PrimaryKey]
-    user_id: Mapped[BigId] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"))
+    user_id: Mapped[BigId] = mapped_column(ForeignKey(User.id, ondelete="CASCADE"), index=True)
     order_status_event_id: Mapped[BigId | None] = mapped_column(
         ForeignKey(OrderStatusEvent.id, ondelete="CASCADE")
     )

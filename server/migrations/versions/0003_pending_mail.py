@@ -46,6 +46,7 @@ def upgrade() -> None:
             nullable=False,
         ),
     )
+    op.create_index("ix_pending_mail_user_id", "pending_mail", ["user_id"])
     op.execute(TRIGGERS)
 
 

@@ -150,6 +150,28 @@ def test_failed_mail_is_retried_after_a_delay(order, outbox, seconds_ahead, expe
     assert len(outbox.messages) == expected_count
 
 
+def test_later_mail_waits_for_the_users_retry(order, outbox):
+    with fail_mail(outbox, MailError):
+        run_job()
+    set_status("cancelled")
+
+    run_job()
+    run_job(seconds_ahead=15)
+
+    assert list_subjects(outbox) == ["We've received order 10427", "Order 10427 has been cancelled"]
+
+
+def test_one_users_retry_does_not_hold_up_another(order, account, outbox):
+    with fail_mail(outbox, MailError):
+        run_job()
+    colleague = create_user(account=account)
+    create_order(account=account, user=colleague)
+
+    run_job()
+
+    assert [message["to"] for message in outbox.messages] == [colleague.email]
+
+
 def test_mail_is_dropped_after_100_failures(order, outbox):
     db.session.execute(text("UPDATE pending_mail SET failure_count = 99"))
 
