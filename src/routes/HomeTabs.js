@@ -26,7 +26,6 @@ const createTab = (title, icon, screens) => {
     </Stack.Navigator>
   );
   return {
-    screens,
     name: `${title}Tab`,
     options: {title, icon},
     component: TabStack,
@@ -39,7 +38,7 @@ const TABS = [
   createTab('Scan', ScanBarcode, scanScreens),
   createTab('Lists', ClipboardList, listScreens),
   createTab('Account', CircleUserRound, {...accountScreens, ...billingScreens}),
-].filter(({screens}) => Object.keys(screens).length > 0);
+];
 
 const renderTabBar = props => <TabBar {...props} />;
 

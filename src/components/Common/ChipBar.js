@@ -2,15 +2,15 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '~theme/metrics';
 
 /** A scrolling row of Chips that extends over its parent's gutters. */
-const ChipBar = ({children}) => (
+const ChipBar = props => (
   <ScrollView
     horizontal
     keyboardShouldPersistTaps="handled"
     showsHorizontalScrollIndicator={false}
     style={styles.bar}
-    contentContainerStyle={styles.content}>
-    {children}
-  </ScrollView>
+    contentContainerStyle={styles.content}
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({

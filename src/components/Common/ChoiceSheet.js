@@ -3,7 +3,15 @@ import ChoiceRow from './ChoiceRow';
 import Sheet from './Sheet';
 
 /** `options` are `{value, label, description?}`. Choosing one closes the sheet. */
-const ChoiceSheet = ({isOpen, title, header, options, value, onChange, onClose}) => (
+const ChoiceSheet = ({
+  isOpen,
+  title,
+  header,
+  options,
+  value,
+  onChange,
+  onClose,
+}) => (
   <Sheet isOpen={isOpen} title={title} header={header} onClose={onClose}>
     <View role="radiogroup" aria-label={title}>
       {options.map(option => (
