@@ -1,8 +1,10 @@
 """Routes that play the mail server, the image host and the back office."""
 
 import secrets
+from dataclasses import asdict
 from decimal import Decimal
 from pathlib import Path
+from tempfile import NamedTemporaryFile
 from typing import Any
 
 from flask import Blueprint, Response, current_app, request, send_from_directory
@@ -12,6 +14,7 @@ from ferrule.accounts.link_codes import generate_link_code, hash_link_code
 from ferrule.accounts.models import TradeAccount
 from ferrule.database import db
 from ferrule.errors import NotFoundError
+from ferrule.imports.service import import_file
 from ferrule.money import round_to_pence
 from ferrule.orders.models import Fulfilment, Order, OrderStatus
 
@@ -73,6 +76,15 @@ def create_account() -> tuple[dict[str, str], int]:
         "accountNumber": account.account_number,
         "linkCode": link_code,
     }, 201
+
+
+@blueprint.post("/imports/<kind_name>")
+def import_csv(kind_name: str) -> dict[str, int]:
+    """Import the request's body, as `flask import` does a file."""
+    with NamedTemporaryFile(suffix=".csv") as csv_file:
+        csv_file.write(request.get_data())
+        csv_file.flush()
+        return asdict(import_file(kind_name, Path(csv_file.name)).counts)
 
 
 def read_body() -> dict[str, Any]:
