@@ -9,6 +9,8 @@ import {
 } from '../support/browser/toolkitDriver';
 
 const ERROR_RED = 'rgb(185, 34, 27)';
+const SHOWER_CABLE_QUANTITY =
+  'Quantity of 6242Y Twin and Earth Cable 10mm² Grey Cut Per Metre';
 
 test.describe('with the network off', () => {
   test.beforeEach(async ({app, context}) => {
@@ -81,11 +83,21 @@ test('a sized shower cable reaches the cart in one tap', async ({
   await app.tap('Add to order');
   await app.tap('View order');
 
-  await expect(
-    app.getField(
-      'Quantity of 6242Y Twin and Earth Cable 10mm² Grey Cut Per Metre',
-    ),
-  ).toHaveValue('18');
+  await expect(app.getField(SHOWER_CABLE_QUANTITY)).toHaveValue('18');
+});
+
+test('a sized cable can be saved to a list', async ({app, page}) => {
+  await app.launch({session: await createSession()});
+  await app.tap('Cable sizing');
+  await enterShower(app, page);
+  await app.tap('Options');
+  await app.getButton('Add to list').first().click();
+  await app.tap('Save to a new list');
+  await app.getField('List name').fill('Shower');
+  await app.tap('Create and save');
+  await app.tap('View list');
+
+  await expect(app.getField(SHOWER_CABLE_QUANTITY)).toHaveValue('18');
 });
 
 test('a tool keeps its inputs after a relaunch', async ({app}) => {

@@ -115,6 +115,14 @@ describe('cable sizing', () => {
 });
 
 describe('conduit fill', () => {
+  it('does not attribute the 40% rule to BS 7671', async () => {
+    await openTool('Conduit fill');
+
+    expect(
+      screen.getByText(/rule of thumb, not part of BS 7671/),
+    ).toBeOnTheScreen();
+  });
+
   it('restores a removed cable with its count', async () => {
     await openTool('Conduit fill');
     await press('Add a cable');

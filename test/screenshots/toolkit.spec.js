@@ -84,7 +84,7 @@ test('cable sizing', async ({app, page}) => {
 
   await app.getField('Run length').fill('30');
   await pickOption(page, 'Cable', 'Singles', 'B · Conduit');
-  await app.tap(/See \d options/);
+  await app.tap('Options');
   await captureScreen(page, 'cable-sizing-offers');
 });
 

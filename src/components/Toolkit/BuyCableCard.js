@@ -95,10 +95,8 @@ const Offers = ({offers, params, branchName, onAddToOrder, onAddToList}) => {
             offer={cheapest}
             params={params}
             branchName={branchName}
+            linkLabel={offers.length > 1 ? 'Options' : 'Details'}
           />
-          <Text variant="label" color="info">
-            {offers.length > 1 ? `See ${offers.length} options` : 'See details'}
-          </Text>
         </View>
       </Touchable>
       <Button

@@ -9,18 +9,20 @@ import {spacing} from '~theme/metrics';
 const ChipChoice = ({label, options, value, onChange}) => (
   <View role="radiogroup" aria-label={label} style={styles.chips}>
     {options.map(option => (
-      <Chip
-        key={option.value}
-        label={option.label}
-        isSelected={option.value === value}
-        onPress={() => onChange(option.value)}
-      />
+      <View key={option.value} style={styles.chip}>
+        <Chip
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      </View>
     ))}
   </View>
 );
 
 const styles = StyleSheet.create({
   chips: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
+  chip: {flexGrow: 1},
 });
 
 export default ChipChoice;
