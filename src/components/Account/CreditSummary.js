@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import HeaderAmount from '~components/Billing/HeaderAmount';
 import SplitRow from '~components/Common/SplitRow';
 import Text from '~components/Common/Text';
 import {compareAmounts, formatMoney} from '~domain/money';
@@ -26,16 +27,14 @@ const CreditSummary = ({account}) => {
   const colors = useColors();
   return (
     <View style={styles.summary}>
-      <View accessible>
-        <Caption>
-          {compareAmounts(account.balance, 0) < 0
+      <HeaderAmount
+        label={
+          compareAmounts(account.balance, 0) < 0
             ? 'Balance, in credit'
-            : 'Balance'}
-        </Caption>
-        <Text variant="result" color="onHeader">
-          {formatMoney(account.balance)}
-        </Text>
-      </View>
+            : 'Balance'
+        }
+        amount={account.balance}
+      />
       <View style={[styles.track, {backgroundColor: colors.headerTrack}]}>
         <View
           style={[

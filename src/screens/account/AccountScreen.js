@@ -5,6 +5,7 @@ import CreditSummary from '~components/Account/CreditSummary';
 import Badge from '~components/Common/Badge';
 import LinkRow from '~components/Common/LinkRow';
 import RowGroup from '~components/Common/RowGroup';
+import {BillingLinks, QuotesLink} from '~containers/BillingLinks';
 import AccessGate from '~containers/layouts/AccessGate';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
@@ -52,8 +53,10 @@ const AccountScreen = ({navigation}) => {
                 }
                 onPress={() => navigation.navigate('Orders')}
               />
+              <QuotesLink />
             </RowGroup>
           )}
+          {isLinked && <BillingLinks />}
           <RowGroup>
             <LinkRow
               icon={LogOut}
