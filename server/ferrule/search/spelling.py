@@ -11,7 +11,7 @@ from ferrule.database import db
 from ferrule.search.query import SearchQuery
 
 MIN_WORD_LENGTH = 3
-MIN_LENGTH_FOR_TWO_EDITS = 6
+MIN_LENGTH_FOR_TWO_EDITS = 7
 # These bound the number of rewrites, each of which costs up to four statements.
 MAX_JOINED_PAIRS = 6
 MAX_RESPELLINGS = 4

@@ -20,6 +20,8 @@ DECLARE
         ['(\.\d*[1-9])0+(?!\d)|\.0+(?!\d)|(mm)2(?![\d.])', '\1\2'],
         -- Punctuation other than a decimal point.
         ['(?:[^a-z0-9.]|\.(?!\d))+|([a-z])\.(?=\d)', '\1 '],
+        -- A length in metres is not a dimension: 2.5mm x 100m -> 2.5mm 100m
+        ['(\d(?: ?mm)?) ?x ?(?=[\d.]+ ?m(?:trs?|etres?|eters?)?\M)', '\1 '],
         -- 25mm x 16 -> 25*16. In "6491x 2.5" the x belongs to the cable code.
         ['(\d)(?: ?mm)?(?:x| x ?)(?=\d)', '\1*'],
         -- A thread or bit size is not a dimension: m4*25 -> m4 25
@@ -64,12 +66,12 @@ DECLARE
          ' \1\2\3'],
         -- An underscore marks the word after a number as a possible unit.
         ['\m(\d[\d.*]*) (?!meter tail)(?=[a-z])|'
-         '\m(single|one|double|twin|two|triple|three|four|five) '
+         '\m(single|one|double|twin|two|triple|three|four|five|six|eight|ten|twelve) '
          '(?=(?:gang|way|core|pole|phase|pin) )', '\1\2_']
     ];
     number_words CONSTANT jsonb := '{
         "single": 1, "one": 1, "double": 2, "twin": 2, "two": 2, "triple": 3, "three": 3,
-        "four": 4, "five": 5
+        "four": 4, "five": 5, "six": 6, "eight": 8, "ten": 10, "twelve": 12
     }';
     units CONSTANT jsonb := '{
         "mm": "mm", "sqmm": "mm", "mmsq": "mm", "mil": "mm", "mill": "mm", "millimetre": "mm",

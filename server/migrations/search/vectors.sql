@@ -85,11 +85,19 @@ DECLARE
     ))[1]);
     subject text := public.normalize_search_text(left(name, subject_length));
     remainder text := public.normalize_search_text(nullif(substr(name, subject_length + 1), ''));
-    name_tokens text := concat_ws(' ', subject, remainder);
+    name_tokens text;
+    minor_tokens text;
     -- A maker's part number in the name, without separators: 221-413 -> 221413.
     part_number text := public.normalize_product_code(
         substring(name FROM '\m[A-Za-z]*\d{3,}(?:[-/]\d{3,})+\M|\m[A-Za-z]+-?\d{3,}[A-Za-z0-9]*\M'));
 BEGIN
+    -- In "Tails 25mm with 16mm Earth" the second size is not the product's own.
+    IF subject ~ '\dmm' AND remainder ~ '\dmm' THEN
+        minor_tokens := remainder || public.derive_search_tokens(remainder);
+        remainder := NULL;
+    END IF;
+    name_tokens := concat_ws(' ', subject, remainder);
+
     RETURN public.build_weighted_vector(
             concat_ws(' ', subject, public.normalize_search_text(brand)), 'A')
         || public.build_weighted_vector(coalesce(remainder, ''), 'B')
@@ -97,6 +105,7 @@ BEGIN
             concat_ws(' ', public.derive_search_tokens(name_tokens), part_number), 'C')
         || public.build_weighted_vector(concat_ws(
             ' ',
+            minor_tokens,
             public.extract_spec_tokens(specs, name_tokens),
             CASE WHEN name_tokens LIKE '%andearth%' THEN 'earth' END
         ), 'D');

@@ -32,6 +32,8 @@ def test_size_matches_in_any_notation_and_never_a_near_size(search_among, text, 
         ("4c 16mm", "Armoured 4x16mm", "Armoured 4x6mm"),
         ("25x16", "Trunking 25mm × 16mm", "Trunking 25 x 25mm"),
         ("16 x 25", "Trunking 25x16", "Trunking 16x16"),
+        ("2.5mm x 100m", "Cable 2.5mm² 100m", "Cable 2.5mm² 50m"),
+        ("19mm tape", "Tape 19mm x 33m", "Tape 50mm x 19m"),
         ("100x100", "Box 100 x 100 x 50mm", "Box 150 x 100 x 50mm"),
     ],
 )

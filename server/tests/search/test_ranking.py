@@ -18,6 +18,7 @@ def test_exact_code_is_first(search):
         ("2.5 t&e", "Twin and Earth 2.5mm²", "Clips for 2.5mm² Twin and Earth"),
         ("2.5 t&e", "Twin and Earth 2.5mm²", "T&E Clips 2.5mm²"),
         ("20mm conduit", "Conduit 20mm", "Conduit Saddle 20mm"),
+        ("16mm tails", "Tails 16mm²", "Tails 25mm² with 16mm² Earth"),
         ("spd", "Surge Protection Device", "Consumer Unit with SPD"),
         ("10mm earth", "Single Core 10mm² Green/Yellow", "Twin and Earth 10mm²"),
     ],
