@@ -51,6 +51,10 @@ class Term:
         return [token for token in self.phrase if token.isalpha()]
 
     @property
+    def alternative_tokens(self) -> set[str]:
+        return {token for alternative in self.alternatives for token in alternative.phrase}
+
+    @property
     def is_subject(self) -> bool:
         """Whether the term can say what a product is, as a size or a unit cannot."""
         return any(token[0].isalpha() and token not in UNIT_WORDS for token in self.phrase)
@@ -149,12 +153,7 @@ def format_alternatives(
 
 
 def list_unrequested_accessories(query: SearchQuery) -> list[str]:
-    requested_tokens = {
-        token
-        for term in query.terms
-        for alternative in term.alternatives
-        for token in alternative.phrase
-    }
+    requested_tokens = {token for term in query.terms for token in term.alternative_tokens}
     unfinished_words = tuple(
         token
         for token in query.tokens

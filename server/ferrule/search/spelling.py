@@ -1,7 +1,7 @@
 """Rewrites of a search that found nothing. Words change; numbers never do."""
 
 import re
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from itertools import islice, pairwise, product
 
 from rapidfuzz.distance import OSA, JaroWinkler
@@ -10,7 +10,9 @@ from sqlalchemy import text
 from ferrule.database import db
 from ferrule.search.query import SearchQuery
 
+VOWELS = "aeiou"
 MIN_WORD_LENGTH = 3
+MIN_TERMS_FOR_OMISSION = 3
 MIN_LENGTH_FOR_TWO_EDITS = 7
 # These bound the number of rewrites, each of which costs up to four statements.
 MAX_JOINED_PAIRS = 6
@@ -25,6 +27,8 @@ DESCRIPTORS = frozenset((
     "pack", "plastic", "pvc", "red", "reel", "roll", "round", "square", "standard", "steel", "unit",
     "wall", "white", "wire", "yellow",
 ))  # fmt: skip
+# A search is never answered with another kind of protective device, or without its fire rating.
+PROTECTED_TOKENS = frozenset(("afdd", "fire", "fuse", "lszh", "mcb", "mccb", "rcbo", "rcd", "spd"))
 
 SELECT_WORDS = text("""
     SELECT ARRAY(
@@ -49,11 +53,13 @@ def generate_rewrites(query: SearchQuery) -> Iterator[str]:
         if first + second in vocabulary:
             yield re.sub(rf"\b{first}\W+(?={second})", first, search)
 
-    unknown_words = find_unknown_words(query, vocabulary)
+    unknown_words = find_typed_words(
+        query, (token for token in query.tokens if token not in vocabulary)
+    )
     respellings = list_respellings(search, unknown_words, vocabulary)
     # An unknown word may be a brand that the supplier does not stock.
     shortened = [replace_words(search, dict.fromkeys(unknown_words, ""))]
-    shortened += list_without_descriptors(respellings[0])
+    shortened += list_without_descriptors(respellings[0]) + list_without_one_word(query)
     for rewrite in dict.fromkeys(respellings + list_phrase_completions(query) + shortened):
         # Sizes alone do not say which product was meant.
         if rewrite != search and re.search(r"(?<![\d.a-z])[a-z]", rewrite):
@@ -89,10 +95,25 @@ def list_without_descriptors(search: str) -> list[str]:
     return [replace_words(search, dict.fromkeys(words, "")) for words in omissions]
 
 
+def list_without_one_word(query: SearchQuery) -> list[str]:
+    """Leave out one word of a longer search, starting with the modifiers before the noun."""
+    if len(query.terms) < MIN_TERMS_FOR_OMISSION:
+        return []
+    tokens = [
+        term.phrase[0]
+        for term in query.terms
+        if len(term.phrase) == 1
+        and len(term.phrase[0]) >= MIN_WORD_LENGTH
+        and PROTECTED_TOKENS.isdisjoint(term.alternative_tokens)
+    ]
+    words = find_typed_words(query, tokens)[:MAX_SINGLE_OMISSIONS]
+    return [replace_words(query.text.lower(), {word: ""}) for word in words]
+
+
 def load_vocabulary(query: SearchQuery) -> set[str]:
     """Load the catalogue's and the synonyms' words that a word of `query` could be changed to."""
     words = [token for token in query.tokens if token.isalpha()]
-    initials = {word[0] for word in words}
+    initials = {initial for word in words for initial in get_initials(word)}
     suffixes = {word[index:] for word in words for index in range(MIN_WORD_LENGTH, len(word))}
     parameters = {"initials": list(initials), "suffixes": list(suffixes)}
     return {
@@ -101,14 +122,19 @@ def load_vocabulary(query: SearchQuery) -> set[str]:
     }
 
 
-def find_unknown_words(query: SearchQuery, vocabulary: set[str]) -> list[str]:
-    """Return, as they were typed, the words that are not in `vocabulary`."""
-    typed_words = (
+def find_typed_words(query: SearchQuery, tokens: Iterable[str]) -> list[str]:
+    """Return the words among `tokens` as they were typed, which may be in the plural."""
+    matches = (
         re.search(rf"(?<![a-z]){token}(?:e?s)?(?![a-z])", query.text.lower())
-        for token in dict.fromkeys(query.tokens)
-        if token.isalpha() and token not in vocabulary
+        for token in dict.fromkeys(tokens)
+        if token.isalpha()
     )
-    return [match[0] for match in typed_words if match]
+    return [match[0] for match in matches if match]
+
+
+def get_initials(word: str) -> str:
+    """The first letter must stay, or "rcob" could become "mcb". Vowels differ only by ear."""
+    return VOWELS if word[0] in VOWELS and len(word) >= MIN_LENGTH_FOR_TWO_EDITS else word[0]
 
 
 def list_corrections(word: str, vocabulary: set[str]) -> list[str]:
@@ -117,8 +143,8 @@ def list_corrections(word: str, vocabulary: set[str]) -> list[str]:
         return []
     max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     distances: dict[str, float] = {}
-    # The first letter must stay, or "rcob" could become "mcb".
-    for candidate in (candidate for candidate in vocabulary if candidate[0] == word[0]):
+    initials = get_initials(word)
+    for candidate in (candidate for candidate in vocabulary if candidate[0] in initials):
         # The vocabulary is singular.
         distance = min(OSA.distance(word, candidate), OSA.distance(word, f"{candidate}s"))
         if candidate.startswith(word):

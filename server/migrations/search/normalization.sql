@@ -50,7 +50,7 @@ DECLARE
     rules CONSTANT text[] := ARRAY[
         -- Plurals only: a full stemmer would merge "switch" with "switched".
         -- "singles" is a type of cable, not the plural of "single".
-        ['( singles)\M|([a-z]{2}[a-rtv-z])s\M', '\1\2'],
+        ['( singles)\M|([a-z]{2}[a-rtv-z])s\M|( (?:gu|mr|[b-e])\d+) s\M', '\1\2\3'],
         -- boxe -> box, batterie -> battery
         ['(x|ch|sh|ss)e\M', '\1'],
         ['([lr])ie\M', '\1y'],
@@ -62,8 +62,8 @@ DECLARE
         [' ([2-57]) (?:c\M|g(?= \d+\.\d))', ' \1core'],
         ['\msq mm\M|\mmm sq\M', 'mm'],
         -- ip 65 -> ip65, type b -> typeb, un switched -> unswitched
-        [' (?:(cat|ip|gu|mr|fp|bs|rj) (?=\d)|(type) (?=(?:[a-f1-3]|ac) )|(un|non) (?=[a-z]))',
-         ' \1\2\3'],
+        [' (?:(cat) (?=[5-8] )|(ip|gu|mr|rj) (?=\d\d )|(fp|bs) (?=[2-9]\d\d|\d{4})|'
+         '(type) (?=(?:[a-f1-3]|ac) )|(un|non) (?=[a-z]))', ' \1\2\3\4\5'],
         -- An underscore marks the word after a number as a possible unit.
         ['\m(\d[\d.*]*) (?!meter tail)(?=[a-z])|'
          '\m(single|one|double|twin|two|triple|three|four|five|six|eight|ten|twelve) '

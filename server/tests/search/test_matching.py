@@ -57,6 +57,7 @@ def test_units_and_dimensions(search_among, text, expected, near_miss):
         ("2 pole", "Switch DP", "Switch TP"),
         ("t+e", "Twin & Earth", "Twin Socket with Earth Terminal"),
         ("3c&e", "Three Core and Earth", "3 Core Flex"),
+        ("fp 2.5", "Fire Resistant Cable 2.5mm²", "Fire Resistant Cable 1.5mm²"),
         ("ip 66", "Box IP66", "Box IP65"),
     ],
 )
@@ -82,7 +83,13 @@ def test_trade_slang(search_among, text, expected, near_miss):
 
 @pytest.mark.parametrize(
     ("text", "name"),
-    [("boxes", "Box"), ("clip", "Clips"), ("batteries", "Battery"), ("switches", "Switch")],
+    [
+        ("gu10s", "GU10"),
+        ("boxes", "Box"),
+        ("clip", "Clips"),
+        ("batteries", "Battery"),
+        ("switches", "Switch"),
+    ],
 )
 def test_plural_and_singular_match_each_other(search_among, text, name):
     assert search_among(text, name) == [name]

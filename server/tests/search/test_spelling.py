@@ -18,6 +18,7 @@ def read_result(client, text):
         ("henly block", "henley block", "Service Connector Block"),
         ("unistr", "unistrut", "Slotted Channel"),
         ("choc bl", "choc block", "Connector Strip"),
+        ("emersion", "immersion", "Immersion Heater"),
         ("cabletray", "cable tray", "Cable Tray"),
         ("pad lock", "padlock", "Padlock"),
     ],
@@ -59,7 +60,14 @@ def test_colour_that_the_name_omits_is_left_out_and_reported(client):
     assert read_result(client, "black swa 6mm") == ("swa 6mm", ["SWA Cable 6mm²"])
 
 
-def test_product_type_is_never_left_out(client):
+def test_one_word_of_a_longer_search_is_left_out_and_reported(client):
+    create_product(name="Extractor Fan 100mm")
+    create_product(name="Shower Switch")
+
+    assert read_result(client, "100mm shower fan") == ("100mm fan", ["Extractor Fan 100mm"])
+
+
+def test_type_of_protective_device_is_never_left_out(client):
     create_product(name="MCB 63A B Curve")
     create_product(name="RCBO 32A B Curve")
 
