@@ -76,7 +76,7 @@ DECLARE
     units CONSTANT jsonb := '{
         "mm": "mm", "sqmm": "mm", "mmsq": "mm", "mil": "mm", "mill": "mm", "millimetre": "mm",
         "m": "m", "mtr": "m", "metre": "m", "meter": "m", "cm": "cm",
-        "ft": "ft", "foot": "ft", "feet": "ft", "inch": "inch",
+        "ft": "ft", "foot": "ft", "feet": "ft", "inch": "inch", "in": "inch",
         "a": "amp", "ax": "amp", "amp": "amp", "ma": "ma", "ka": "ka",
         "v": "volt", "volt": "volt", "vac": "volt ac", "vdc": "volt dc",
         "w": "w", "watt": "w", "kw": "kw", "kva": "kva", "k": "k", "s": "s",

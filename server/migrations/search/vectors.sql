@@ -76,7 +76,7 @@ END
 $$;
 
 -- Weights: A the brand and the name's subject, B the rest of the name ("for ...", "with ..."),
--- C tokens derived from the name, D specs and the "earth" of twin and earth.
+-- C tokens derived from the name, D specs, secondary sizes and the "earth" of twin and earth.
 CREATE FUNCTION public.build_product_vector(name text, brand text, specs jsonb) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 DECLARE
