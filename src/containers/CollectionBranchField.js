@@ -13,10 +13,22 @@ import useOpeningStatus from '~hooks/useOpeningStatus';
 import {spacing} from '~theme/metrics';
 import BranchSheet from './BranchSheet';
 
-const describeBranch = (badge, status) =>
-  badge
+const describeBranch = (branch, badge, status) => ({
+  title: branch.name,
+  subtitle: badge
     ? `${badge.label} · ${status.summary}`
-    : status.summary.replace(/^./, letter => letter.toUpperCase());
+    : status.summary.replace(/^./, letter => letter.toUpperCase()),
+});
+
+const describeMissingBranch = (storeId, hasLoaded) => {
+  if (storeId && !hasLoaded) {
+    return {title: 'The branch you last chose', subtitle: 'Not loaded yet'};
+  }
+  return {
+    title: 'Choose a branch',
+    subtitle: storeId ? 'Your last one is no longer listed' : 'To collect from',
+  };
+};
 
 /**
  * The branch to collect from, with the stock of the `{productId, qty}` lines.
@@ -30,13 +42,15 @@ const CollectionBranchField = ({
   onChange,
 }) => {
   const colors = useColors();
-  const {branches, userBranch} = useBranches();
+  const {query, branches, userBranch} = useBranches();
   const getBadge = useAvailability(lines);
   const {fieldRef} = useFieldReveal(error);
   const [isOpen, setIsOpen] = useState(false);
   const branch = branches.find(({id}) => id === storeId);
   const status = useOpeningStatus(branch);
-  const badge = getBadge(storeId);
+  const description = branch
+    ? describeBranch(branch, getBadge(storeId), status)
+    : describeMissingBranch(storeId, Boolean(query.data));
 
   const defaultStoreId = storeId || disabled ? null : userBranch?.id;
   const selectDefault = useEffectEvent(() => onChange(defaultStoreId));
@@ -56,10 +70,7 @@ const CollectionBranchField = ({
       <RowGroup style={Boolean(error) && {borderColor: colors.error}}>
         <LinkRow
           icon={Store}
-          title={branch?.name ?? 'Choose a branch'}
-          subtitle={
-            branch ? describeBranch(badge, status) : 'Where you will collect'
-          }
+          {...description}
           accessibilityHint="Changes the branch to collect from"
           disabled={disabled}
           chevron={disabled ? null : ChevronRight}

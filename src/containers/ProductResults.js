@@ -2,21 +2,19 @@ import {useNavigation} from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useCallback, useEffect, useRef} from 'react';
-import {ActivityIndicator, Keyboard, StyleSheet, View} from 'react-native';
+import {Keyboard} from 'react-native';
 import EmptyView from '~components/Common/EmptyView';
 import Skeleton from '~components/Common/Skeleton';
 import Text from '~components/Common/Text';
 import ProductRow from '~components/Product/ProductRow';
 import QueryList from '~containers/layouts/QueryList';
 import useAnnouncement from '~hooks/useAnnouncement';
-import useColors from '~hooks/useColors';
 import useDebouncedValue from '~hooks/useDebouncedValue';
 import useProductSearch from '~hooks/useProductSearch';
 import useRecentSearches from '~hooks/useRecentSearches';
 import useStableCallback from '~hooks/useStableCallback';
-import {spacing} from '~theme/metrics';
 
-// A faster answer replaces the previous results with no spinner in between.
+// A faster answer replaces the previous results with no skeleton in between.
 const SLOW_ANSWER_MS = 500;
 
 const ResultsCaption = ({correctedSearch, isFromDevice}) => {
@@ -47,7 +45,6 @@ const ProductResults = ({
   ...listProps
 }) => {
   const navigation = useNavigation();
-  const colors = useColors();
   const listRef = useRef(null);
   const {saveSearch} = useRecentSearches();
   const {query, products, correctedSearch, isFromDevice} = useProductSearch({
@@ -84,6 +81,9 @@ const ProductResults = ({
     [destinationName, openProduct, addProduct],
   );
 
+  if (isSlow) {
+    return <Skeleton hasImage />;
+  }
   if (search && query.isPaused && !query.data) {
     return (
       <EmptyView
@@ -96,62 +96,40 @@ const ProductResults = ({
 
   const hasCaption = isFromDevice || Boolean(correctedSearch);
   return (
-    <View style={styles.fill}>
-      <View aria-busy={isSlow} style={[styles.fill, isSlow && styles.outdated]}>
-        <QueryList
-          ref={listRef}
-          query={query}
-          items={products}
-          renderItem={renderItem}
-          skeleton={<Skeleton hasImage />}
-          header={
-            hasCaption ? (
-              <ResultsCaption
-                correctedSearch={correctedSearch}
-                isFromDevice={isFromDevice}
-              />
-            ) : (
-              header
-            )
+    <QueryList
+      ref={listRef}
+      query={query}
+      items={products}
+      renderItem={renderItem}
+      skeleton={<Skeleton hasImage />}
+      header={
+        hasCaption ? (
+          <ResultsCaption
+            correctedSearch={correctedSearch}
+            isFromDevice={isFromDevice}
+          />
+        ) : (
+          header
+        )
+      }
+      empty={
+        <EmptyView
+          icon={SearchX}
+          title="No products match"
+          message={
+            !onClearFilters && 'Try fewer words, a size or a product code.'
           }
-          empty={
-            <EmptyView
-              icon={SearchX}
-              title="No products match"
-              message={
-                !onClearFilters && 'Try fewer words, a size or a product code.'
-              }
-              action={
-                onClearFilters && {
-                  label: 'Look in all products',
-                  onPress: onClearFilters,
-                }
-              }
-            />
+          action={
+            onClearFilters && {
+              label: 'Look in all products',
+              onPress: onClearFilters,
+            }
           }
-          {...listProps}
         />
-      </View>
-      {isSlow && (
-        <ActivityIndicator
-          aria-label="Searching"
-          color={colors.primary}
-          size="large"
-          style={styles.spinner}
-        />
-      )}
-    </View>
+      }
+      {...listProps}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  fill: {flex: 1},
-  outdated: {opacity: 0.35},
-  spinner: {
-    alignSelf: 'center',
-    position: 'absolute',
-    top: spacing.section * 2,
-  },
-});
 
 export default ProductResults;

@@ -77,8 +77,11 @@ export const filterBranches = (branches, search) => {
   );
 };
 
+/** The postcode has a no-break space, so that it stays on one line. */
 export const formatAddress = ({addressLines, town, postcode}) =>
-  [...addressLines, town, postcode].filter(Boolean).join(', ');
+  [...addressLines, town, postcode.replace(' ', '\u00A0')]
+    .filter(Boolean)
+    .join(', ');
 
 /** Drops the "(0)" of "+44 (0)113 …", which is not dialled. */
 export const buildPhoneUrl = ({phone}) =>

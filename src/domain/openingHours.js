@@ -14,10 +14,14 @@ const getWeeklyPeriods = (store, day) =>
 
 const getExceptionPeriods = exception => (exception.open ? [exception] : []);
 
+const findException = (store, date) => {
+  const dateText = date.format(DATE_FORMAT);
+  return store.hoursExceptions.find(exception => exception.date === dateText);
+};
+
 /** Returns the `{open, close}` periods of `date`, and an exception's reason. */
 const getSchedule = (store, date) => {
-  const dateText = date.format(DATE_FORMAT);
-  const exception = store.hoursExceptions.find(item => item.date === dateText);
+  const exception = findException(store, date);
   return exception
     ? {periods: getExceptionPeriods(exception), reason: exception.reason}
     : {periods: getWeeklyPeriods(store, date.day()), reason: ''};
@@ -85,13 +89,17 @@ export const getOpeningStatus = (store, timestamp) => {
   };
 };
 
-/** Returns the usual `{dayName, hours, isToday}` from Monday to Sunday. */
+/**
+ * Returns the usual `{dayName, hours, isToday}` from Monday to Sunday. No day is
+ * `isToday` while an exception replaces today's hours.
+ */
 export const listWeeklyHours = (store, timestamp) => {
   const now = dayjs(timestamp);
+  const hasException = Boolean(findException(store, now));
   return MONDAY_FIRST_DAYS.map(day => ({
     dayName: now.day(day).format('dddd'),
     hours: formatPeriods(getWeeklyPeriods(store, day)),
-    isToday: day === now.day(),
+    isToday: day === now.day() && !hasException,
   }));
 };
 

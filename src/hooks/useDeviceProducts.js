@@ -1,5 +1,4 @@
 import {useQueryClient} from '@tanstack/react-query';
-import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {hasCode} from '~domain/barcodes';
 import {searchProducts} from '~domain/productSearch';
@@ -43,7 +42,8 @@ const listCachedProducts = queryClient =>
 const deduplicateProducts = products => {
   const productsById = new Map();
   for (const product of products) {
-    if (!(productsById.get(product.id)?.savedAt > product.savedAt)) {
+    const keptProduct = productsById.get(product.id);
+    if (!keptProduct || product.savedAt > keptProduct.savedAt) {
       productsById.set(product.id, product);
     }
   }
@@ -59,21 +59,20 @@ const useDeviceProducts = () => {
   const queryClient = useQueryClient();
   const storedProductsById = useSelector(selectProductsById);
 
-  return useMemo(() => {
-    const listProducts = () =>
-      deduplicateProducts([
-        ...Object.values(storedProductsById),
-        ...listCachedProducts(queryClient),
-      ]);
-    const listActiveProducts = () =>
-      listProducts().filter(product => product.active);
-    return {
-      findById: productId => listProducts().find(({id}) => id === productId),
-      findByCode: code =>
-        listActiveProducts().filter(product => hasCode(product, code)),
-      search: text => searchProducts(listActiveProducts(), text),
-    };
-  }, [queryClient, storedProductsById]);
+  const listCopies = () => [
+    ...Object.values(storedProductsById),
+    ...listCachedProducts(queryClient),
+  ];
+  const listActiveProducts = () =>
+    deduplicateProducts(listCopies()).filter(product => product.active);
+
+  return {
+    findById: productId =>
+      deduplicateProducts(listCopies().filter(({id}) => id === productId))[0],
+    findByCode: code =>
+      listActiveProducts().filter(product => hasCode(product, code)),
+    search: text => searchProducts(listActiveProducts(), text),
+  };
 };
 
 export default useDeviceProducts;

@@ -56,10 +56,8 @@ const useProductSearch = ({
 
   const hasNoAnswer = !query.data && (query.isPaused || query.isError);
   const isFilterOnly = !search && (categoryId !== null || isBoughtBefore);
-  const deviceMatches = useMemo(
-    () => (hasNoAnswer && !isFilterOnly ? deviceProducts.search(search) : []),
-    [hasNoAnswer, isFilterOnly, deviceProducts, search],
-  );
+  const deviceMatches =
+    hasNoAnswer && !isFilterOnly ? deviceProducts.search(search) : [];
 
   if (deviceMatches.length === 0) {
     const correctedSearch = query.data?.pages[0].correctedSearch ?? null;

@@ -2,7 +2,7 @@ import {createAccount, createSession} from '../support/browser/apiDriver';
 import {expect, test} from '../support/browser/appDriver';
 
 // A card's name includes the branch's postcode.
-const BRANCH_CARD = /[A-Z]{1,2}\d{1,2} \d[A-Z]{2}/;
+const BRANCH_CARD = /[A-Z]{1,2}\d{1,2}\s\d[A-Z]{2}/;
 
 const openBranches = async (app, options) => {
   await app.launch(options);

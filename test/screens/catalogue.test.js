@@ -60,6 +60,15 @@ describe('search', () => {
     expect(getStockBadge).not.toHaveBeenCalled();
   });
 
+  it('withdraws the previous results when an answer is slow', async () => {
+    await openCatalogue();
+    mockCatalogue(() => new Promise(() => {}));
+    await searchFor('rcbo');
+    await advanceTime(500);
+    expect(screen.getByRole('progressbar')).toBeVisible();
+    expect(screen.queryByText(SOCKET.name)).toBeNull();
+  });
+
   it('ignores a late answer to an earlier search', async () => {
     await openCatalogue();
     let sendLateAnswer;

@@ -47,8 +47,10 @@ const setAppState = async state => {
   await advanceTime(0);
 };
 
-const isCameraActive = () =>
-  screen.UNSAFE_getByType(app.adapters.camera.ScannerView).props.isActive;
+const getScannerProps = () =>
+  screen.UNSAFE_getByType(app.adapters.camera.ScannerView).props;
+
+const isCameraActive = () => getScannerProps().isActive;
 
 const queryProductHeading = () =>
   screen.queryByRole('heading', {name: SOCKET.name});
@@ -87,6 +89,13 @@ describe('the camera', () => {
     await setAppState('background');
     app.device.setState({cameraPermission: 'granted'});
     await setAppState('active');
+    expect(isCameraActive()).toBe(true);
+  });
+
+  it('can be restarted after it fails', async () => {
+    await openScan();
+    act(() => getScannerProps().onError(new Error('Camera in use')));
+    await press('Try again');
     expect(isCameraActive()).toBe(true);
   });
 
@@ -180,6 +189,20 @@ describe('continuous mode', () => {
     await showCode(SOCKET_CODE);
     await press('Undo');
     await showCode(SOCKET_CODE, 3000);
+    expect(screen.getByLabelText('Current order, 0 lines')).toBeVisible();
+  });
+
+  it('adds to a chosen list and not to the order', async () => {
+    await openContinuousScan();
+    await openTab('Lists');
+    await press('Create a list');
+    await enterText('List name', 'Van');
+    await pressAndDismiss('Create list');
+    await openTab('Scan');
+    await press('Choose where scans are added');
+    await press('Van', 'radio');
+    await showCode(SOCKET_CODE);
+    expect(getQuantityText()).toBe('1');
     expect(screen.getByLabelText('Current order, 0 lines')).toBeVisible();
   });
 

@@ -28,7 +28,7 @@ test('branches', async ({app, page}) => {
   await app.tap('Make this my branch');
   await captureScreen(page, 'branch');
 
-  await app.getText('Holidays and changes').scrollIntoViewIfNeeded();
+  await app.getText('Annual stocktake', {exact: true}).scrollIntoViewIfNeeded();
   await captureScreen(page, 'branch-hours');
 });
 

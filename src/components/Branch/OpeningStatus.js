@@ -21,7 +21,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.tight,
   },
-  detail: {flexBasis: 150, flexGrow: 1},
+  detail: {flexShrink: 1},
 });
 
 export default OpeningStatus;

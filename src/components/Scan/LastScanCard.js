@@ -22,7 +22,7 @@ const LastScanCard = ({
   return (
     <Card style={styles.card}>
       <SplitRow style={styles.titleRow}>
-        <Badge label={label} tone="success" icon={Check} />
+        <Badge label={label} tone="success" icon={Check} style={styles.badge} />
         <Button
           label="Undo"
           variant="plain"
@@ -45,7 +45,8 @@ const LastScanCard = ({
 
 const styles = StyleSheet.create({
   card: {gap: 0, paddingBottom: 0, paddingTop: spacing.tight},
-  titleRow: {marginBottom: -spacing.gap},
+  titleRow: {flexWrap: 'nowrap', marginBottom: -spacing.gap},
+  badge: {flexShrink: 1, marginVertical: spacing.small},
   undo: {marginRight: -spacing.gap},
 });
 

@@ -1,6 +1,7 @@
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import Text from '~components/Common/Text';
 import useColors from '~hooks/useColors';
+import {CAMERA_OVERLAY_COLOR} from '~theme/cameraColors';
 import {radius, spacing} from '~theme/metrics';
 import {MAX_CHROME_FONT_SCALE} from '~theme/typography';
 
@@ -10,7 +11,7 @@ const Viewfinder = ({isBusy}) => {
   return (
     <View style={styles.area}>
       <View style={[styles.frame, {borderColor: colors.accent}]} />
-      <View style={[styles.hint, {backgroundColor: colors.scrim}]}>
+      <View style={styles.hint}>
         {isBusy && <ActivityIndicator aria-hidden color={colors.onHeader} />}
         <Text color="onHeader" maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}>
           {isBusy ? 'Looking it up…' : 'Point at a barcode'}
@@ -39,6 +40,7 @@ const styles = StyleSheet.create({
   },
   hint: {
     alignItems: 'center',
+    backgroundColor: CAMERA_OVERLAY_COLOR,
     borderRadius: radius.pill,
     flexDirection: 'row',
     gap: spacing.small,

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import {useState} from 'react';
-import {Keyboard} from 'react-native';
+import {Keyboard, StyleSheet, View} from 'react-native';
 import CategoryTree from '~components/Catalogue/CategoryTree';
 import Chip from '~components/Common/Chip';
 import ChipBar from '~components/Common/ChipBar';
@@ -11,7 +11,9 @@ import Skeleton from '~components/Common/Skeleton';
 import QueryBoundary from '~containers/layouts/QueryBoundary';
 import {getCategoryLevel} from '~domain/categories';
 import useCategories from '~hooks/useCategories';
+import useChipReveal from '~hooks/useChipReveal';
 import useSession from '~hooks/useSession';
+import {spacing} from '~theme/metrics';
 
 /**
  * Chips for one level of the category tree and for Bought before, and a sheet
@@ -20,6 +22,7 @@ import useSession from '~hooks/useSession';
 const CatalogueFilters = ({categoryId, isBoughtBefore, onChange}) => {
   const query = useCategories();
   const {isLinked} = useSession();
+  const {barRef, trackChip} = useChipReveal(categoryId);
   const [isTreeOpen, setIsTreeOpen] = useState(false);
   const {ancestors, options} = getCategoryLevel(query.data ?? [], categoryId);
   // Inside a category an unused chip would push the subcategories out of view.
@@ -27,12 +30,13 @@ const CatalogueFilters = ({categoryId, isBoughtBefore, onChange}) => {
     isLinked && (isBoughtBefore || ancestors.length === 0);
 
   const renderCategoryChip = ({id, name}) => (
-    <Chip
-      key={id}
-      label={name}
-      isSelected={id === categoryId}
-      onPress={() => onChange({categoryId: id})}
-    />
+    <View key={id} onLayout={event => trackChip(id, event.nativeEvent.layout)}>
+      <Chip
+        label={name}
+        isSelected={id === categoryId}
+        onPress={() => onChange({categoryId: id})}
+      />
+    </View>
   );
 
   const openTree = () => {
@@ -42,31 +46,37 @@ const CatalogueFilters = ({categoryId, isBoughtBefore, onChange}) => {
 
   return (
     <>
-      {/* The key scrolls the bar back to its start on a new level. */}
-      <ChipBar key={ancestors.at(-1)?.id}>
+      <View style={styles.row}>
         <IconButton
           label="Categories"
           icon={ListTree}
           variant="outline"
           onPress={openTree}
         />
-        <Chip
-          label="All"
-          isSelected={categoryId === null && !isBoughtBefore}
-          onPress={() => onChange({categoryId: null, isBoughtBefore: false})}
-        />
-        {hasBoughtBeforeChip && (
+        {/* The key has every chip measured again on a new level. */}
+        <ChipBar
+          key={ancestors.at(-1)?.id}
+          ref={barRef}
+          style={styles.bar}
+          contentContainerStyle={styles.chips}>
           <Chip
-            role="checkbox"
-            label="Bought before"
-            icon={isBoughtBefore ? Check : undefined}
-            isSelected={isBoughtBefore}
-            onPress={() => onChange({isBoughtBefore: !isBoughtBefore})}
+            label="All"
+            isSelected={categoryId === null && !isBoughtBefore}
+            onPress={() => onChange({categoryId: null, isBoughtBefore: false})}
           />
-        )}
-        {ancestors.map(renderCategoryChip)}
-        {options.map(renderCategoryChip)}
-      </ChipBar>
+          {hasBoughtBeforeChip && (
+            <Chip
+              role="checkbox"
+              label="Bought before"
+              icon={isBoughtBefore ? Check : undefined}
+              isSelected={isBoughtBefore}
+              onPress={() => onChange({isBoughtBefore: !isBoughtBefore})}
+            />
+          )}
+          {ancestors.map(renderCategoryChip)}
+          {options.map(renderCategoryChip)}
+        </ChipBar>
+      </View>
       <Sheet
         isOpen={isTreeOpen}
         title="Categories"
@@ -89,5 +99,11 @@ const CatalogueFilters = ({categoryId, isBoughtBefore, onChange}) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {alignItems: 'center', flexDirection: 'row', gap: spacing.small},
+  bar: {flex: 1, marginRight: -spacing.gutter},
+  chips: {gap: spacing.small, paddingRight: spacing.gutter},
+});
 
 export default CatalogueFilters;

@@ -52,7 +52,12 @@ const CatalogueScreen = ({navigation, route}) => {
 
   const renderListHeader = () => {
     if (categoryId !== null) {
-      return <CategoryCaption categoryId={categoryId} />;
+      return (
+        <CategoryCaption
+          categoryId={categoryId}
+          onClear={() => changeFilters({categoryId: null})}
+        />
+      );
     }
     return !userBranch && branches.length > 0 ? (
       <ChooseBranchNotice onPress={() => setIsBranchSheetOpen(true)} />

@@ -1,17 +1,43 @@
+import {StyleSheet, View} from 'react-native';
+import Button from '~components/Common/Button';
 import Text from '~components/Common/Text';
 import {getCategoryPath} from '~domain/categories';
 import useCategories from '~hooks/useCategories';
+import {spacing} from '~theme/metrics';
 
-/** Names the selected category, whose chip may be scrolled out of view. */
-const CategoryCaption = ({categoryId}) => {
+/** The selected category's path, and a way out that needs no scrolling. */
+const CategoryCaption = ({categoryId, onClear}) => {
   const {data: categories = []} = useCategories();
   return (
-    <Text role="heading" variant="rowTitle" color="textSecondary">
-      {getCategoryPath(categories, categoryId)
-        .map(({name}) => name)
-        .join(' › ')}
-    </Text>
+    <View style={styles.row}>
+      <Text
+        role="heading"
+        variant="rowTitle"
+        color="textSecondary"
+        style={styles.path}>
+        {getCategoryPath(categories, categoryId)
+          .map(({name}) => name)
+          .join(' › ')}
+      </Text>
+      <Button
+        label="Clear"
+        aria-label="Clear category"
+        variant="plain"
+        isCompact
+        onPress={onClear}
+      />
+    </View>
   );
 };
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    marginRight: -spacing.gap,
+    marginVertical: -spacing.small,
+  },
+  path: {flex: 1},
+});
 
 export default CategoryCaption;

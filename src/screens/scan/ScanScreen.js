@@ -71,6 +71,8 @@ const ScanScreen = ({navigation}) => {
   return (
     <>
       <Scanner
+        // Its last scan shows a price, which belongs to one account.
+        key={user?.accountId}
         isContinuous={isContinuous}
         listId={list?.id ?? null}
         isPaused={isSheetOpen}

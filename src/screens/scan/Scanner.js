@@ -10,6 +10,7 @@ import Viewfinder from '~components/Scan/Viewfinder';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
 import {isGtin} from '~domain/barcodes';
 import useAdapters from '~hooks/useAdapters';
+import useBottomInset from '~hooks/useBottomInset';
 import useCamera from '~hooks/useCamera';
 import useCodeLookup from '~hooks/useCodeLookup';
 import useContinuousScan from '~hooks/useContinuousScan';
@@ -26,6 +27,7 @@ import ScanResult from './ScanResult';
 const Scanner = ({isContinuous, listId, isPaused, headerProps, onSearch}) => {
   const navigation = useNavigation();
   const {ScannerView} = useAdapters().camera;
+  const bottomInset = useBottomInset();
   const camera = useCamera();
   const continuousScan = useContinuousScan(listId);
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -63,14 +65,14 @@ const Scanner = ({isContinuous, listId, isPaused, headerProps, onSearch}) => {
 
   const hasCamera = ['pending', 'granted'].includes(camera.status);
   return (
-    <ScreenLayout background={hasCamera ? 'toast' : 'background'}>
+    <ScreenLayout background={hasCamera ? 'header' : 'background'}>
       {camera.status === 'granted' && (
         <ScannerView
           isActive={camera.isVisible}
           isTorchOn={isTorchOn}
           onFrame={readFrame}
           onError={camera.reportFailure}
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, {bottom: -bottomInset}]}
         />
       )}
       <ScannerHeader

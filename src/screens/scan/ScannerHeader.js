@@ -4,8 +4,7 @@ import {StyleSheet} from 'react-native';
 import IconButton from '~components/Common/IconButton';
 import Header from '~components/Navigation/Header';
 import ColorsContext from '~context/ColorsContext';
-import useColors from '~hooks/useColors';
-import {darkColors} from '~theme/colors';
+import {CAMERA_OVERLAY_COLOR, cameraColors} from '~theme/cameraColors';
 import {radius} from '~theme/metrics';
 
 /** The header of a scanner. Over the camera picture it is translucent. */
@@ -17,41 +16,38 @@ const ScannerHeader = ({
   actions,
   children,
   ...props
-}) => {
-  const colors = useColors();
-  return (
-    <Header
-      style={hasCamera && {backgroundColor: colors.scrim}}
-      actions={
-        <>
+}) => (
+  <Header
+    style={hasCamera && styles.overlay}
+    actions={
+      <>
+        <IconButton
+          label="Type a code"
+          icon={Keyboard}
+          variant="header"
+          onPress={onTypeCode}
+        />
+        {hasCamera && (
           <IconButton
-            label="Type a code"
-            icon={Keyboard}
-            variant="header"
-            onPress={onTypeCode}
+            role="switch"
+            aria-checked={isTorchOn}
+            label="Torch"
+            icon={Flashlight}
+            variant={isTorchOn ? 'accent' : 'header'}
+            onPress={onToggleTorch}
+            style={styles.torch}
           />
-          {hasCamera && (
-            <IconButton
-              role="switch"
-              aria-checked={isTorchOn}
-              label="Torch"
-              icon={Flashlight}
-              variant={isTorchOn ? 'accent' : 'header'}
-              onPress={onToggleTorch}
-              style={styles.torch}
-            />
-          )}
-          {actions}
-        </>
-      }
-      {...props}>
-      {/* The controls sit on a dark ground in both colour schemes. */}
-      <ColorsContext value={darkColors}>{children}</ColorsContext>
-    </Header>
-  );
-};
+        )}
+        {actions}
+      </>
+    }
+    {...props}>
+    <ColorsContext value={cameraColors}>{children}</ColorsContext>
+  </Header>
+);
 
 const styles = StyleSheet.create({
+  overlay: {backgroundColor: CAMERA_OVERLAY_COLOR},
   torch: {borderRadius: radius.pill},
 });
 

@@ -92,6 +92,12 @@ describe('listWeeklyHours', () => {
       {dayName: 'Sunday', hours: 'Closed', isToday: true},
     ]);
   });
+
+  it('does not present the usual hours as today on a holiday', () => {
+    const store = buildStore({hoursExceptions: [buildClosure('2027-01-11')]});
+    const days = listWeeklyHours(store, new Date('2027-01-11T10:00'));
+    expect(days.filter(day => day.isToday)).toEqual([]);
+  });
 });
 
 describe('listUpcomingExceptions', () => {
