@@ -56,22 +56,29 @@ def generate_rewrites(query: SearchQuery) -> Iterator[str]:
     unknown_words = find_typed_words(
         query, (token for token in query.tokens if token not in vocabulary)
     )
-    respellings = list_respellings(search, unknown_words, vocabulary)
+    corrections = {word: list_corrections(word, vocabulary) for word in unknown_words}
+    respellings = list_respellings(search, corrections)
     # An unknown word may be a brand that the supplier does not stock.
-    shortened = [replace_words(search, dict.fromkeys(unknown_words, ""))]
-    shortened += list_without_descriptors(respellings[0]) + list_without_one_word(query)
-    for rewrite in dict.fromkeys(respellings + list_phrase_completions(query) + shortened):
+    omissions = {word: "" for word in corrections if PROTECTED_TOKENS.isdisjoint(corrections[word])}
+    rewrites = (
+        *respellings,
+        *list_phrase_completions(query),
+        replace_words(search, omissions),
+        *list_without_descriptors(respellings[0]),
+        *list_without_one_word(query),
+    )
+    for rewrite in dict.fromkeys(rewrites):
         # Sizes alone do not say which product was meant.
         if rewrite != search and re.search(r"(?<![\d.a-z])[a-z]", rewrite):
             yield rewrite
 
 
-def list_respellings(search: str, unknown_words: list[str], vocabulary: set[str]) -> list[str]:
+def list_respellings(search: str, corrections: dict[str, list[str]]) -> list[str]:
     """Return at least one text. A word that has no correction is left out."""
-    corrections = [list_corrections(word, vocabulary) or [""] for word in unknown_words]
+    choices = product(*(candidates or [""] for candidates in corrections.values()))
     return [
-        replace_words(search, dict(zip(unknown_words, choice, strict=True)))
-        for choice in islice(product(*corrections), MAX_RESPELLINGS)
+        replace_words(search, dict(zip(corrections, choice, strict=True)))
+        for choice in islice(choices, MAX_RESPELLINGS)
     ]
 
 
@@ -118,7 +125,7 @@ def load_vocabulary(query: SearchQuery) -> set[str]:
     parameters = {"initials": list(initials), "suffixes": list(suffixes)}
     return {
         *(db.session.scalar(SELECT_WORDS, parameters)),
-        *(word for word in query.thesaurus.words if word[0] in initials),
+        *(word for word in query.thesaurus.words | PROTECTED_TOKENS if word[0] in initials),
     }
 
 

@@ -67,8 +67,9 @@ def test_one_word_of_a_longer_search_is_left_out_and_reported(client):
     assert read_result(client, "100mm shower fan") == ("100mm fan", ["Extractor Fan 100mm"])
 
 
-def test_type_of_protective_device_is_never_left_out(client):
+@pytest.mark.parametrize("text", ["b63 rcbo", "b63 rcob"])
+def test_type_of_protective_device_is_never_left_out(client, text):
     create_product(name="MCB 63A B Curve")
     create_product(name="RCBO 32A B Curve")
 
-    assert read_result(client, "b63 rcbo") == (None, [])
+    assert read_result(client, text) == (None, [])
