@@ -1,6 +1,7 @@
 import Joi from 'joi';
 
-const GTIN = /^(\d{8}|\d{12,14})$/;
+// 11 digits are a UPC-A whose leading zero a spreadsheet dropped.
+const GTIN = /^(\d{8}|\d{11,14})$/;
 const GTIN_LENGTH = 14;
 const SPACED_DIGITS = /^[\d\s-]+$/;
 const MAX_CODE_LENGTH = 80;

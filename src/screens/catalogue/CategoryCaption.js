@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
     marginRight: -spacing.gap,
     marginVertical: -spacing.small,
   },
-  path: {flex: 1},
+  path: {flex: 1, paddingVertical: spacing.small},
 });
 
 export default CategoryCaption;

@@ -10,6 +10,11 @@ describe('hasCode', () => {
     expect(hasCode(buildProduct({barcodes: [stored]}), scanned)).toBe(true);
   });
 
+  it('matches a UPC-A that was stored without its leading zero', () => {
+    const product = buildProduct({barcodes: ['50000463916']});
+    expect(hasCode(product, '050000463916')).toBe(true);
+  });
+
   it('matches the product code in any case', () => {
     expect(hasCode(buildProduct({code: 'SK2G-DP'}), ' sk2g-dp')).toBe(true);
   });
