@@ -38,6 +38,11 @@
         </label>
         <button id="relaunch">Relaunch the app</button>
       </section>
+      <section data-server="fake">
+        <h2>Fake server</h2>
+        <select id="serverMode" aria-label="Fake server mode"></select>
+        Any email address and any 6-digit code sign in.
+      </section>
       <section>
         <h2>Scan</h2>
         <form id="scan">
@@ -55,16 +60,16 @@
           <button>Show to the camera</button>
         </form>
       </section>
-      <section>
+      <section data-server="real">
         <h2>Back office</h2>
         <button id="advance">Advance the newest open order</button>
         <output id="advanceResult"></output>
       </section>
-      <section>
+      <section data-server="real">
         <h2>Demo logins</h2>
         <dl id="logins"></dl>
       </section>
-      <section>
+      <section data-server="real">
         <h2>Mail</h2>
         <dl id="mail"></dl>
       </section>

@@ -1,8 +1,10 @@
 import logins from '../demo/logins.json';
+import {MODES} from '../fake-server/modes.mjs';
 
 const POLL_INTERVAL_MS = 1000;
 const SCAN_DURATION_MS = 700;
 const MAX_ENTRY_COUNT = 3;
+const IS_FAKE_SERVER = Boolean(import.meta.env.VITE_IS_FAKE_SERVER);
 
 const getElement = id => document.getElementById(id);
 const getAppWindow = () => getElement('app').contentWindow;
@@ -47,6 +49,18 @@ const renderMail = async () => {
   );
 };
 
+const renderServerMode = async () => {
+  const response = await fetch(`${process.env.API_URL}/dev/mode`);
+  getElement('serverMode').value = (await response.json()).mode;
+};
+
+getElement('serverMode').append(
+  ...Object.entries(MODES).map(([name, {label}]) => new Option(label, name)),
+);
+
+getElement('serverMode').onchange = ({target}) =>
+  fetch(`${process.env.API_URL}/dev/mode/${target.value}`, {method: 'PUT'});
+
 getElement('offline').onchange = ({target}) =>
   setDeviceState({isOnline: !target.checked});
 
@@ -85,5 +99,15 @@ setInterval(() => {
   if (device) {
     renderDevice(device);
   }
-  renderMail();
+  if (!IS_FAKE_SERVER) {
+    renderMail();
+  }
 }, POLL_INTERVAL_MS);
+
+document
+  .querySelectorAll(`[data-server=${IS_FAKE_SERVER ? 'real' : 'fake'}]`)
+  .forEach(section => (section.style.display = 'none'));
+
+if (IS_FAKE_SERVER) {
+  renderServerMode();
+}
