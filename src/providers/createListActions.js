@@ -126,6 +126,7 @@ const createListActions = (store, onLimitReached) => {
   };
 
   return {
+    getQuantity,
     createList,
     addLines,
     removeLine,

@@ -43,7 +43,7 @@ const ListNameSheet = ({
       footer={<Button label={submitLabel} onPress={submitForm} />}>
       <TextField
         label="List name"
-        placeholder="A job, a site or “Van stock”"
+        placeholder="A job, site or van"
         autoFocus
         selectTextOnFocus
         onSubmitEditing={submitForm}

@@ -29,64 +29,57 @@ const ProductLine = ({
   onRemove,
 }) => (
   <View style={styles.line}>
-    {leading}
-    <View style={styles.content}>
-      <View style={styles.titleRow}>
-        <Touchable
-          aria-label={product.name}
-          disabled={!onOpen}
-          onPress={onOpen}
-          style={styles.product}>
-          <ProductImage url={product.imageUrl} size={48} />
-          <View style={styles.name}>
-            <Text variant="rowTitle">{product.name}</Text>
-            <Text variant="caption" color="textSecondary">
-              {product.code}
-            </Text>
-          </View>
-        </Touchable>
-        {onRemove && !disabled && (
-          <IconButton
-            label={`Remove ${product.name}`}
-            icon={Trash2}
-            variant="subtle"
-            onPress={onRemove}
-            style={styles.remove}
-          />
-        )}
-      </View>
-      {product.active ? (
-        <SplitRow>
-          <View>
-            <Text weight="semibold">
-              {formatMoney(calculateLineTotal(product.price, qty))}
-            </Text>
-            <Text variant="caption" color="textSecondary">
-              {formatPricePerUnit(product.price, product.unit)}
-            </Text>
-          </View>
-          <QuantityStepper
-            value={qty}
-            itemName={product.name}
-            disabled={disabled}
-            onChange={onChangeQuantity}
-          />
-        </SplitRow>
-      ) : (
-        <Badge label="No longer sold" tone="error" style={styles.badge} />
+    <View style={styles.titleRow}>
+      {leading}
+      <Touchable
+        aria-label={product.name}
+        disabled={!onOpen}
+        onPress={onOpen}
+        style={styles.product}>
+        <ProductImage url={product.imageUrl} size={48} />
+        <View style={styles.name}>
+          <Text variant="rowTitle">{product.name}</Text>
+          <Text variant="caption" color="textSecondary">
+            {product.code}
+          </Text>
+        </View>
+      </Touchable>
+      {onRemove && !disabled && (
+        <IconButton
+          label={`Remove ${product.name}`}
+          icon={Trash2}
+          variant="subtle"
+          onPress={onRemove}
+          style={styles.remove}
+        />
       )}
-      {badge && <Badge {...badge} style={styles.badge} />}
     </View>
+    {product.active ? (
+      <SplitRow>
+        <View>
+          <Text weight="semibold">
+            {formatMoney(calculateLineTotal(product.price, qty))}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatPricePerUnit(product.price, product.unit)}
+          </Text>
+        </View>
+        <QuantityStepper
+          value={qty}
+          itemName={product.name}
+          disabled={disabled}
+          onChange={onChangeQuantity}
+        />
+      </SplitRow>
+    ) : (
+      <Badge label="No longer sold" tone="error" style={styles.badge} />
+    )}
+    {badge && <Badge {...badge} style={styles.badge} />}
   </View>
 );
 
 const styles = StyleSheet.create({
-  line: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    paddingVertical: spacing.gap,
-  },
-  content: {flex: 1, gap: spacing.small},
+  line: {gap: spacing.small, paddingVertical: spacing.gap},
   titleRow: {alignItems: 'flex-start', flexDirection: 'row'},
   product: {
     alignItems: 'center',

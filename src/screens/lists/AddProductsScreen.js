@@ -6,23 +6,25 @@ import ScreenLayout from '~containers/layouts/ScreenLayout';
 import ProductResults from '~containers/ProductResults';
 import ProductSearchField from '~containers/ProductSearchField';
 import useAddToList from '~hooks/useAddToList';
+import useListActions from '~hooks/useListActions';
 import {useListName} from '~hooks/useLists';
 import useToast from '~hooks/useToast';
 import ListGate from './ListGate';
 import ListTotalBar from './ListTotalBar';
 
 const AddProductsScreen = ({navigation, route}) => {
-  const {listId} = route.params;
+  const {listId, search: initialSearch = ''} = route.params;
   const name = useListName(listId);
   const addToList = useAddToList();
+  const {getQuantity} = useListActions();
   const {showToast} = useToast();
-  const [search, setSearch] = useState('');
+  const [search, setSearch] = useState(initialSearch);
 
   const addProduct = product => {
     const {accepted, undo} = addToList(listId, [{product, qty: 1}]);
     if (accepted.length > 0) {
       showToast({
-        message: `Added 1 × ${product.name}`,
+        message: `On the list: ${getQuantity(listId, product.id)} × ${product.name}`,
         actionLabel: 'Undo',
         onAction: undo,
       });
@@ -37,6 +39,7 @@ const AddProductsScreen = ({navigation, route}) => {
           subtitle={name && `To “${name}”`}
           hasCartButton={false}>
           <ProductSearchField
+            initialSearch={initialSearch}
             onSearch={setSearch}
             accessory={
               <IconButton

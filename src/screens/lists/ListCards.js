@@ -33,7 +33,7 @@ const ListCards = ({header, empty, onPress}) => {
   }
   return (
     <>
-      <ListNotices />
+      <ListNotices noticeStyle={styles.notice} />
       <FlatList
         data={listIds}
         keyExtractor={listId => listId}
@@ -50,6 +50,7 @@ const ListCards = ({header, empty, onPress}) => {
 };
 
 const styles = StyleSheet.create({
+  notice: {marginHorizontal: spacing.gutter, marginTop: spacing.gap},
   content: {flexGrow: 1, gap: spacing.gap, padding: spacing.gutter},
 });
 

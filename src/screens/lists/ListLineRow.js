@@ -13,7 +13,7 @@ import {spacing} from '~theme/metrics';
 const DRAG_DELAY_MS = 200;
 
 /**
- * Holding the handle calls `onDrag`, and tapping it `onMove(productId, name)`.
+ * Holding the handle calls `onDrag`, and tapping it `onMove(productId)`.
  * The only line of a list has no handle.
  */
 const ListLineRow = ({
@@ -42,7 +42,7 @@ const ListLineRow = ({
       variant={isDragged ? 'accent' : 'subtle'}
       delayLongPress={DRAG_DELAY_MS}
       onLongPress={onDrag}
-      onPress={() => onMove(productId, name)}
+      onPress={() => onMove(productId)}
       style={styles.handle}
     />
   );
@@ -73,7 +73,7 @@ const ListLineRow = ({
 };
 
 const styles = StyleSheet.create({
-  handle: {marginLeft: -spacing.gap},
+  handle: {alignSelf: 'center', marginLeft: -spacing.gap},
 });
 
 export default memo(ListLineRow);

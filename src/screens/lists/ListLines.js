@@ -17,8 +17,8 @@ const DRAG_ACTIVATION_DISTANCE = 20;
 // The list detects a new order by joining its keys, so "1","11" must not equal "11","1".
 const getKey = productId => `line-${productId}`;
 
-/** The reorderable lines of a list, with `footer` after the last. */
-const ListLines = ({listId, productIds, footer}) => {
+/** The reorderable lines of a list, with `header` above the first. */
+const ListLines = ({listId, productIds, header}) => {
   const navigation = useNavigation();
   const {moveLine} = useListActions();
   const {refetch} = useListSyncQuery();
@@ -27,7 +27,7 @@ const ListLines = ({listId, productIds, footer}) => {
   const [moveSheet, setMoveSheet] = useState({isOpen: false});
 
   const openMoveSheet = useCallback(
-    (productId, name) => setMoveSheet({isOpen: true, productId, name}),
+    productId => setMoveSheet({isOpen: true, productId}),
     [],
   );
   const openProduct = useCallback(
@@ -73,11 +73,10 @@ const ListLines = ({listId, productIds, footer}) => {
         initialNumToRender={6}
         windowSize={5}
         refreshControl={refreshControl}
-        ListFooterComponent={footer}
+        ListHeaderComponent={header}
       />
       <MoveLineSheet
         isOpen={moveSheet.isOpen}
-        name={moveSheet.name}
         index={productIds.indexOf(moveSheet.productId)}
         lineCount={productIds.length}
         onMove={index => moveLine(listId, moveSheet.productId, index)}

@@ -1,15 +1,13 @@
-import {StyleSheet} from 'react-native';
 import Notice from '~components/Common/Notice';
 import OfflineNotice from '~components/Common/OfflineNotice';
 import useDialog from '~hooks/useDialog';
 import useListActions from '~hooks/useListActions';
 import {usePendingEditCount, useRefusalMessages} from '~hooks/useLists';
 import {useListSyncStatus} from '~hooks/useListSync';
-import {spacing} from '~theme/metrics';
 import formatCount from '~utils/formatCount';
 
 /** The age of the lists, their unsent edits, and what the server refused. */
-const ListNotices = () => {
+const ListNotices = ({noticeStyle}) => {
   const status = useListSyncStatus();
   const editCount = usePendingEditCount();
   const refusalMessages = useRefusalMessages();
@@ -30,22 +28,18 @@ const ListNotices = () => {
       <OfflineNotice
         query={status}
         detail={editCount > 0 && `${formatCount(editCount, 'change')} to send`}
-        style={styles.notice}
+        style={noticeStyle}
       />
       {refusalMessages.length > 0 && (
         <Notice
           message={refusalTitle}
           actionLabel="Details"
           onAction={showRefusals}
-          style={styles.notice}
+          style={noticeStyle}
         />
       )}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  notice: {marginHorizontal: spacing.gutter, marginTop: spacing.gap},
-});
 
 export default ListNotices;

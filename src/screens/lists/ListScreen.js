@@ -53,6 +53,24 @@ const ListScreen = ({navigation, route}) => {
   };
   const addActions = [searchAction, scanAction];
 
+  // The notices scroll away, to leave room above the keyboard on a small phone.
+  const linesHeader = (
+    <View style={styles.linesHeader}>
+      <ListNotices />
+      <View style={styles.addActions}>
+        {addActions.map(action => (
+          <Button
+            key={action.label}
+            variant="outline"
+            isCompact
+            style={styles.addAction}
+            {...action}
+          />
+        ))}
+      </View>
+    </View>
+  );
+
   return (
     <ScreenLayout
       header={
@@ -74,32 +92,23 @@ const ListScreen = ({navigation, route}) => {
         )
       }>
       <ListGate listId={listId}>
-        <ListNotices />
         {productIds.length > 0 ? (
           <ListLines
             listId={listId}
             productIds={productIds}
-            footer={
-              <View style={styles.addActions}>
-                {addActions.map(action => (
-                  <Button
-                    key={action.label}
-                    variant="outline"
-                    style={styles.addAction}
-                    {...action}
-                  />
-                ))}
-              </View>
-            }
+            header={linesHeader}
           />
         ) : (
-          <EmptyView
-            icon={PackagePlus}
-            title="Nothing on this list yet"
-            message="Search the catalogue, or scan what you need one item after another."
-            action={searchAction}>
-            <Button variant="plain" {...scanAction} />
-          </EmptyView>
+          <>
+            <ListNotices noticeStyle={styles.notice} />
+            <EmptyView
+              icon={PackagePlus}
+              title="Nothing on this list yet"
+              message="Search the catalogue, or scan what you need one item after another."
+              action={searchAction}>
+              <Button variant="plain" {...scanAction} />
+            </EmptyView>
+          </>
         )}
       </ListGate>
     </ScreenLayout>
@@ -107,13 +116,10 @@ const ListScreen = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
-  addActions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.gap,
-    marginTop: spacing.gap,
-  },
-  addAction: {flexGrow: 1},
+  notice: {marginHorizontal: spacing.gutter, marginTop: spacing.gap},
+  linesHeader: {gap: spacing.gap, marginBottom: spacing.gap},
+  addActions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
+  addAction: {flexGrow: 1, paddingHorizontal: spacing.tight},
 });
 
 export default ListScreen;

@@ -6,7 +6,7 @@ import ActionSheet from '~components/Common/ActionSheet';
 import useToast from '~hooks/useToast';
 
 /** Reorders without dragging. `onMove` gets the line's new index. */
-const MoveLineSheet = ({name, index, lineCount, onMove, ...sheetProps}) => {
+const MoveLineSheet = ({index, lineCount, onMove, ...sheetProps}) => {
   const {showToast} = useToast();
   const lastIndex = lineCount - 1;
 
@@ -28,7 +28,11 @@ const MoveLineSheet = ({name, index, lineCount, onMove, ...sheetProps}) => {
   ].filter(Boolean);
 
   return (
-    <ActionSheet title={`Move ${name}`} actions={actions} {...sheetProps} />
+    <ActionSheet
+      title={`Move line ${index + 1} of ${lineCount}`}
+      actions={actions}
+      {...sheetProps}
+    />
   );
 };
 
