@@ -1,5 +1,6 @@
 """The SQLAlchemy extension, the declarative base and the column types that features share."""
 
+from contextlib import suppress
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
@@ -20,6 +21,7 @@ from sqlalchemy import (
     func,
     make_url,
 )
+from sqlalchemy.exc import InterfaceError, OperationalError
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 NAMING_CONVENTION = {
@@ -56,6 +58,14 @@ def parse_database_url(database_url: str | URL) -> URL:
 def init_database(app: Flask) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = parse_database_url(app.config["DATABASE_URL"])
     db.init_app(app)
+    # Teardown functions run in reverse order, so this precedes Flask-SQLAlchemy's own.
+    app.teardown_appcontext(close_session)
+
+
+def close_session(error: BaseException | None) -> None:
+    """A failed rollback on a lost connection must not replace a finished response with a 500."""
+    with suppress(OperationalError, InterfaceError):
+        db.session.close()
 
 
 def build_enum_check(column_name: str, enum_class: type[StrEnum]) -> CheckConstraint:

@@ -1,6 +1,7 @@
 import gzip
 import json
 
+from flask import request_finished
 from sqlalchemy import make_url, text
 
 from dev.app import create_app
@@ -56,9 +57,8 @@ def test_account_data_is_not_cached_by_the_phone_or_a_proxy(client, headers):
     assert client.get("/account", headers=headers).headers["Cache-Control"] == "no-store"
 
 
-def test_api_recovers_from_closed_database_connections(client):
-    client.get("/health")
-    db.session.execute(
+def close_api_connections(test_connection):
+    test_connection.execute(
         text(
             "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
             " WHERE datname = current_database() AND pid <> pg_backend_pid()"
@@ -66,7 +66,25 @@ def test_api_recovers_from_closed_database_connections(client):
         )
     )
 
+
+def test_api_recovers_from_closed_database_connections(client):
+    test_connection = db.session.connection()
+    client.get("/health")
+
+    close_api_connections(test_connection)
+
     assert client.get("/health").status_code == 200
+
+
+def test_response_survives_a_connection_that_closes_before_teardown(app, client):
+    test_connection = db.session.connection()
+
+    with request_finished.connected_to(
+        lambda *_, **__: close_api_connections(test_connection), app
+    ):
+        response = client.get("/health")
+
+    assert response.status_code == 200
 
 
 def test_unreachable_database_answers_503():
