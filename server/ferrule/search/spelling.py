@@ -65,7 +65,7 @@ def generate_rewrites(query: SearchQuery) -> Iterator[str]:
         *list_phrase_completions(query),
         replace_words(search, omissions),
         *list_without_descriptors(respellings[0]),
-        *list_without_one_word(query),
+        *list_without_one_word(query, vocabulary),
     )
     for rewrite in dict.fromkeys(rewrites):
         # Sizes alone do not say which product was meant.
@@ -102,7 +102,7 @@ def list_without_descriptors(search: str) -> list[str]:
     return [replace_words(search, dict.fromkeys(words, "")) for words in omissions]
 
 
-def list_without_one_word(query: SearchQuery) -> list[str]:
+def list_without_one_word(query: SearchQuery, vocabulary: set[str]) -> list[str]:
     """Leave out one word of a longer search, starting with the modifiers before the noun."""
     if len(query.terms) < MIN_TERMS_FOR_OMISSION:
         return []
@@ -110,6 +110,7 @@ def list_without_one_word(query: SearchQuery) -> list[str]:
         term.phrase[0]
         for term in query.terms
         if len(term.phrase) == 1
+        and term.phrase[0] in vocabulary
         and len(term.phrase[0]) >= MIN_WORD_LENGTH
         and PROTECTED_TOKENS.isdisjoint(term.alternative_tokens)
     ]
