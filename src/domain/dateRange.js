@@ -52,7 +52,7 @@ export const parseUkDate = text => {
     .toLowerCase()
     .replace(/(\d)(st|nd|rd|th)\b/, '$1')
     .replace(/[\s/.,\u2010-\u2015-]+/g, ' ')
-    .replace(/\b0(\d )/g, '$1')
+    .replace(/\b0(\d)\b/g, '$1')
     .replace(
       /([a-z])([a-z]{2})[a-z]*/,
       (_word, initial, rest) => initial.toUpperCase() + rest,

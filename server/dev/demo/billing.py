@@ -8,9 +8,10 @@ from itertools import count
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 
-from dev.demo.ledger import seed_ledger
+from dev.demo.ledger import PAYMENT_TERMS, seed_ledger
 from dev.demo.orders import VAT_RATE
 from dev.demo.quotes import seed_quotes
+from dev.demo.working_days import add_working_days
 from ferrule.accounts.models import TradeAccount
 from ferrule.clock import to_supplier_date
 from ferrule.database import db
@@ -23,8 +24,6 @@ NEAR_LIMIT_ACCOUNT_NUMBER = "100236"
 NEAR_LIMIT_AVAILABLE_CREDIT = Decimal("61.80")
 FIRST_INVOICE_NUMBER = 70101
 
-# The terms are the end of the month after the invoice's.
-PAYMENT_TERMS = relativedelta(months=1, day=31)
 
 
 def seed_billing(now: datetime) -> None:
@@ -64,7 +63,7 @@ def seed_credit_note(account: TradeAccount, today: date) -> None:
         .limit(1)
     ).one()
     credit_note = Invoice(
-        number="CN-3021", type=InvoiceType.CREDIT_NOTE, date=invoice.date + relativedelta(days=3)
+        number="CN-3021", type=InvoiceType.CREDIT_NOTE, date=add_working_days(invoice.date, 2)
     )
     add_invoice(credit_note, order, [(list_order_lines(order)[0], -1)])
 

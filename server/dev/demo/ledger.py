@@ -9,14 +9,15 @@ from typing import NamedTuple
 from dateutil.relativedelta import relativedelta
 from sqlalchemy import select
 
+from dev.demo.working_days import add_working_days
 from ferrule.accounts.models import TradeAccount
 from ferrule.database import db
 from ferrule.invoices.models import Invoice, InvoiceType
 from ferrule.statements.models import Statement, StatementTransaction, TransactionType
 
 MONTH_END = relativedelta(day=31)
-# A month's invoices are paid together, shortly before they fall due.
-PAYMENT_DATE = relativedelta(months=1, day=26)
+# An invoice falls due at the end of the next month.
+PAYMENT_TERMS = relativedelta(months=1, day=31)
 
 
 class LedgerEntry(NamedTuple):
@@ -52,9 +53,10 @@ def build_entry(invoice: Invoice) -> LedgerEntry:
 
 
 def plan_payments(invoices: Iterable[Invoice]) -> list[LedgerEntry]:
+    """A month's invoices are paid together, shortly before they fall due."""
     amounts_by_date: dict[date, Decimal] = defaultdict(Decimal)
     for invoice in invoices:
-        amounts_by_date[invoice.date + PAYMENT_DATE] -= invoice.gross
+        amounts_by_date[add_working_days(invoice.date + PAYMENT_TERMS, -2)] -= invoice.gross
     return [
         LedgerEntry(day, f"BACS {day:%y%m%d}", TransactionType.PAYMENT, amount)
         for day, amount in amounts_by_date.items()

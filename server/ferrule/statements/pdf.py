@@ -116,7 +116,7 @@ def build_letterhead(statement: StatementDetail, supplier: Supplier) -> Table:
     period_cell = [
         build_paragraph("Period", align_right(LABEL)),
         build_paragraph(period, align_right(NAME)),
-        build_paragraph(f"Amounts in {statement.currency}, including VAT", align_right(BODY)),
+        build_paragraph("Amounts in pounds, including VAT", align_right(BODY)),
     ]
     return Table(
         [[supplier_cell, build_paragraph("Statement", TITLE)], [account_cell, period_cell]],
@@ -140,11 +140,10 @@ def build_summary(statement: StatementDetail) -> Table:
         "Payments": statement.sum_amounts(TransactionType.PAYMENT),
         "Closing balance": statement.closing,
     }
-    symbol = "£" if statement.currency == "GBP" else ""
     return Table(
         [
             list(amounts_by_label),
-            [format_amount(amount, symbol) for amount in amounts_by_label.values()],
+            [format_amount(amount, "£") for amount in amounts_by_label.values()],
         ],
         colWidths=CONTENT_WIDTH / len(amounts_by_label),
         style=[

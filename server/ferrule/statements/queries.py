@@ -31,7 +31,6 @@ class StatementDetail:
     id: int
     account_number: str
     account_name: str
-    currency: str
     period_start: datetime.date
     period_end: datetime.date
     opening: Decimal
@@ -47,7 +46,6 @@ HEADER_COLUMNS = (
     Statement.id,
     TradeAccount.account_number,
     TradeAccount.name.label("account_name"),
-    TradeAccount.currency,
     Statement.period_start,
     Statement.period_end,
     Statement.opening,

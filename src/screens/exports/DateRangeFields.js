@@ -4,6 +4,7 @@ import LabelledField from '~components/Common/LabelledField';
 import TextField from '~components/Common/TextField';
 import {getPresetRange, PRESET_NAMES} from '~domain/dateRange';
 import {spacing} from '~theme/metrics';
+import {MAX_CHROME_FONT_SCALE} from '~theme/typography';
 
 const FIELD_LABELS = {from: 'From', to: 'To'};
 
@@ -36,6 +37,7 @@ const DateRangeFields = ({range, errors, onChange}) => (
           keyboardType="numbers-and-punctuation"
           autoCorrect={false}
           selectTextOnFocus
+          maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE}
           value={range[name]}
           error={errors[name]}
           onChangeText={text => onChange({[name]: text})}
@@ -48,8 +50,8 @@ const DateRangeFields = ({range, errors, onChange}) => (
 
 const styles = StyleSheet.create({
   presets: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small},
-  // Two to a row, or one when large text needs the width.
-  preset: {flexGrow: 1, maxWidth: '100%', minWidth: '45%'},
+  // Two equal columns, or one when large text needs the width.
+  preset: {flexGrow: 1, maxWidth: '100%', minWidth: '48%'},
   dates: {flexDirection: 'row', gap: spacing.small},
   date: {flex: 1},
 });

@@ -1,9 +1,12 @@
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {Keyboard, StyleSheet} from 'react-native';
 import Card from '~components/Common/Card';
 import ChoiceRow from '~components/Common/ChoiceRow';
+import IconTile from '~components/Common/IconTile';
 import LabelledField from '~components/Common/LabelledField';
 import SegmentedControl from '~components/Common/SegmentedControl';
 import SelectField from '~components/Common/SelectField';
+import Text from '~components/Common/Text';
 import AccessGate from '~containers/layouts/AccessGate';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
@@ -21,6 +24,22 @@ const TYPE_OPTIONS = [
   {value: 'invoices', label: 'Invoices'},
   {value: 'catalogue', label: 'Catalogue'},
 ];
+
+const CONTENTS_BY_TYPE = {
+  invoices:
+    'One row for each invoice and credit note, with its net, VAT and total. Both dates are included.',
+  catalogue:
+    'One row for each product, with its code, name, unit, barcode and your price, ex VAT.',
+};
+
+const FileContents = ({type}) => (
+  <Card accessible style={styles.contents}>
+    <IconTile icon={FileSpreadsheet} />
+    <Text variant="caption" color="textSecondary" style={styles.contentsText}>
+      {CONTENTS_BY_TYPE[type]}
+    </Text>
+  </Card>
+);
 
 const ProductScopeField = ({isBoughtBefore, onChange}) => (
   <LabelledField label="Products">
@@ -100,6 +119,7 @@ const ExportsScreen = () => {
               onChange={form.changeCodes}
             />
           )}
+          <FileContents type={type} />
         </ScrollContent>
       </AccessGate>
     </ScreenLayout>
@@ -107,6 +127,8 @@ const ExportsScreen = () => {
 };
 
 const styles = StyleSheet.create({
+  contents: {alignItems: 'center', flexDirection: 'row', gap: spacing.gap},
+  contentsText: {flex: 1},
   choices: {gap: 0, padding: spacing.tight},
 });
 

@@ -3,6 +3,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import Button from '~components/Common/Button';
 import EmptyView from '~components/Common/EmptyView';
+import Heading from '~components/Common/Heading';
 import Notice from '~components/Common/Notice';
 import FulfilmentForm from '~containers/FulfilmentForm';
 import AccessGate from '~containers/layouts/AccessGate';
@@ -16,6 +17,7 @@ import useIsOnline from '~hooks/useIsOnline';
 import useQuoteAcceptance from '~hooks/useQuoteAcceptance';
 import {useQuote} from '~hooks/useQuotes';
 import formatCount from '~utils/formatCount';
+import QuoteLines from './QuoteLines';
 
 const AcceptanceFooter = ({quote, acceptance}) => {
   const isOnline = useIsOnline();
@@ -71,8 +73,6 @@ const AcceptQuoteScreen = ({navigation, route}) => {
         <Notice
           tone="warning"
           message={`The total has changed from ${formatMoney(viewedTotal)} to ${formatMoney(quote.total)}.`}
-          actionLabel="View lines"
-          onAction={() => navigation.goBack()}
         />
       )}
       <FulfilmentForm
@@ -82,6 +82,8 @@ const AcceptQuoteScreen = ({navigation, route}) => {
         disabled={acceptance.isSubmitting}
         onChange={acceptance.changeForm}
       />
+      <Heading>You're ordering</Heading>
+      <QuoteLines quote={quote} />
     </ScrollContent>
   );
 

@@ -8,7 +8,6 @@ import LinkRow from '~components/Common/LinkRow';
 import RowGroup from '~components/Common/RowGroup';
 import SplitRow from '~components/Common/SplitRow';
 import Text from '~components/Common/Text';
-import PricedLines from '~components/Order/PricedLines';
 import {
   describeExpiry,
   describeQuoteStatus,
@@ -16,6 +15,7 @@ import {
 } from '~domain/quotes';
 import useCurrentLines from '~hooks/useCurrentLines';
 import {spacing} from '~theme/metrics';
+import QuoteLines from './QuoteLines';
 
 const QuoteDetails = ({quote}) => {
   const navigation = useNavigation();
@@ -74,11 +74,7 @@ const QuoteDetails = ({quote}) => {
           />
         )}
       </RowGroup>
-      <PricedLines
-        lines={quote.lines}
-        totals={[{label: 'Total, ex VAT', amount: quote.total}]}
-        onOpenProduct={productId => navigation.navigate('Product', {productId})}
-      />
+      <QuoteLines quote={quote} />
     </>
   );
 };
