@@ -115,6 +115,7 @@ describe('a quote', () => {
     await openQuote();
 
     await press(/^Copy to list/);
+    await press('Save to a new list');
 
     expect(await screen.findByDisplayValue('Board change')).toBeOnTheScreen();
   });

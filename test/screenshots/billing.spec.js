@@ -29,7 +29,7 @@ test('quotations', async ({app, page}) => {
     await app.tap(number);
     await app.getButton('Copy to list').waitFor();
     await captureScreen(page, `quote-${name}`);
-    await app.tap('Back');
+    await app.tap(/^Back$/);
   }
   await app.tap('Q-5203');
   await app.tap('Decline');
@@ -77,13 +77,13 @@ test('invoices', async ({app, page}) => {
   await app.getButton(/^INV-/).first().click();
   await app.getText('Total, inc VAT').waitFor();
   await captureScreen(page, 'invoice');
-  await app.tap('Back');
+  await app.tap(/^Back$/);
   await page.getByRole('searchbox').fill('CN-');
   await app.getButton(/^INV-/).first().waitFor({state: 'detached'});
   await app.tap('CN-3021');
   await app.getText('Total, inc VAT').waitFor();
   await captureScreen(page, 'credit-note');
-  await app.tap('Back');
+  await app.tap(/^Back$/);
   await page.getByRole('searchbox').fill('absent');
   await app.getText('No invoices match').waitFor();
   await captureScreen(page, 'invoices-no-match');

@@ -25,7 +25,6 @@ NEAR_LIMIT_AVAILABLE_CREDIT = Decimal("61.80")
 FIRST_INVOICE_NUMBER = 70101
 
 
-
 def seed_billing(now: datetime) -> None:
     today = to_supplier_date(now)
     established, near_limit = (

@@ -27,7 +27,7 @@ const TYPE_OPTIONS = [
 
 const CONTENTS_BY_TYPE = {
   invoices:
-    'One row for each invoice and credit note, with its net, VAT and total. Both dates are included.',
+    'One row for each invoice and credit note, with its net amount and VAT. Both dates are included.',
   catalogue:
     'One row for each product, with its code, name, unit, barcode and your price, ex VAT.',
 };

@@ -1,18 +1,15 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
 import QuoteCard from '~components/Billing/QuoteCard';
-import Chip from '~components/Common/Chip';
-import ChipBar from '~components/Common/ChipBar';
 import EmptyView from '~components/Common/EmptyView';
+import StatusFilter from '~components/Common/StatusFilter';
 import AccessGate from '~containers/layouts/AccessGate';
 import QueryList from '~containers/layouts/QueryList';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
 import {describeQuoteStatus, QUOTE_STATUSES} from '~domain/quotes';
 import {useQuotes} from '~hooks/useQuotes';
-import {spacing} from '~theme/metrics';
 
 const QuotesScreen = ({navigation}) => {
   const [status, setStatus] = useState(null);
@@ -44,18 +41,12 @@ const QuotesScreen = ({navigation}) => {
   return (
     <ScreenLayout header={<ScreenHeader title="Quotations" />}>
       <AccessGate purpose="see your quotations">
-        <View style={styles.filters}>
-          <ChipBar>
-            {[null, ...QUOTE_STATUSES].map(value => (
-              <Chip
-                key={value}
-                label={value ? describeQuoteStatus(value).label : 'All'}
-                isSelected={value === status}
-                onPress={() => setStatus(value)}
-              />
-            ))}
-          </ChipBar>
-        </View>
+        <StatusFilter
+          statuses={QUOTE_STATUSES}
+          describeStatus={describeQuoteStatus}
+          value={status}
+          onChange={setStatus}
+        />
         <QueryList
           query={query}
           items={items}
@@ -66,9 +57,5 @@ const QuotesScreen = ({navigation}) => {
     </ScreenLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  filters: {paddingHorizontal: spacing.gutter, paddingTop: spacing.gap},
-});
 
 export default QuotesScreen;
