@@ -46,7 +46,9 @@ export const useListLine = (listId, productId) =>
 /** Returns the `lineCount`, the formatted `total` and the priced `productLines`. */
 export const useListSummary = listId => {
   const lines = useSelector(state => selectListLines(state, listId));
-  const productsById = useSelector(selectProductsById);
+  const productsById = useSelector(selectProductsById, (previous, next) =>
+    lines.every(({productId}) => previous[productId] === next[productId]),
+  );
   return useMemo(() => {
     const joinedLines = joinProducts(lines, productsById);
     return {
