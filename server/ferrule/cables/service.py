@@ -1,10 +1,11 @@
 from dataclasses import dataclass
 from enum import StrEnum
 
-from sqlalchemy import bindparam
+from sqlalchemy import bindparam, func, select
 
-from ferrule.cables.offers import Offer, build_offers
+from ferrule.cables.offers import MAX_OFFER_COUNT, Offer, build_offers
 from ferrule.catalogue.models import CableColour, CableType, Product
+from ferrule.catalogue.pricing import ACCOUNT_PRICE
 from ferrule.catalogue.summaries import SELECT_PRODUCT_SUMMARIES
 from ferrule.database import db
 
@@ -24,12 +25,30 @@ LIVE_COLOURS = {
     Conductors.THREE_PHASE_AND_NEUTRAL: (*THREE_LINES, CableColour.BLUE),
 }
 
-SELECT_CABLES = SELECT_PRODUCT_SUMMARIES.add_columns(Product.cable_colour, Product.length_m).where(
-    Product.active,
-    Product.cable_type == bindparam("cable_type"),
-    Product.cable_size_mm2 == bindparam("size_mm2"),
-    Product.cable_cores == bindparam("core_count"),
-    Product.length_m.is_not(None),
+# Among products of one colour and length, only the cheapest few can be in an offer.
+RANKED_CABLES = (
+    select(
+        Product.id,
+        func.row_number()
+        .over(
+            partition_by=(Product.cable_colour, Product.length_m),
+            order_by=(ACCOUNT_PRICE, Product.id),
+        )
+        .label("price_rank"),
+    )
+    .where(
+        Product.active,
+        Product.cable_type == bindparam("cable_type"),
+        Product.cable_size_mm2 == bindparam("size_mm2"),
+        Product.cable_cores == bindparam("core_count"),
+        Product.length_m.is_not(None),
+    )
+    .subquery()
+)
+SELECT_CABLES = (
+    SELECT_PRODUCT_SUMMARIES.add_columns(Product.cable_colour, Product.length_m)
+    .join_from(RANKED_CABLES, Product, Product.id == RANKED_CABLES.c.id)
+    .where(RANKED_CABLES.c.price_rank <= MAX_OFFER_COUNT)
 )
 
 

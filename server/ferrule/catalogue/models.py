@@ -116,7 +116,9 @@ class Product(Base):
             "ix_products_cables",
             "cable_type",
             "cable_size_mm2",
-            postgresql_where=text("cable_type IS NOT NULL"),
+            "cable_cores",
+            postgresql_include=["cable_colour", "length_m", "list_price", "id"],
+            postgresql_where=text("active AND cable_type IS NOT NULL"),
         ),
         Index("ix_products_normalized_code", func.normalize_product_code(column("code"))),
         Index(

@@ -54,8 +54,9 @@ def create_product_indexes() -> None:
     op.create_index(
         "ix_products_cables",
         "products",
-        ["cable_type", "cable_size_mm2"],
-        postgresql_where=sa.text("cable_type IS NOT NULL"),
+        ["cable_type", "cable_size_mm2", "cable_cores"],
+        postgresql_include=["cable_colour", "length_m", "list_price", "id"],
+        postgresql_where=sa.text("active AND cable_type IS NOT NULL"),
     )
     op.create_index(
         "ix_products_normalized_code", "products", [sa.text("normalize_product_code(code)")]

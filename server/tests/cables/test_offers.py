@@ -59,6 +59,15 @@ def test_account_price_decides_the_order(client, account, headers):
     assert [offer["total"] for offer in get_offers(client, headers)] == ["70.00", "72.00"]
 
 
+def test_account_price_can_bring_the_dearest_of_many_to_the_top(client, account, headers):
+    products = [create_cable(f"CUT{price}", price) for price in range(1, 9)]
+    create_account_price(account=account, product=products[-1], price=Decimal("0.5"))
+
+    codes = [offer["lines"][0]["product"]["code"] for offer in get_offers(client, headers)]
+
+    assert codes == ["CUT8", "CUT1", "CUT2", "CUT3", "CUT4"]
+
+
 def test_offer_has_the_stock_of_the_store(client, store):
     create_stock_level(product=create_cable("CUT"), store=store, qty=240)
 
