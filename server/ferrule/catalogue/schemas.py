@@ -1,3 +1,5 @@
+from typing import Any
+
 from marshmallow import fields, validate
 from webargs.fields import DelimitedList
 
@@ -46,8 +48,35 @@ class ProductSummarySchema(ProductBaseSchema):
     stock_qty = fields.Integer(required=True, allow_none=True)
 
 
+class ProductSummaries(fields.List[Any]):
+    """Dumps as ProductSummarySchema does, without marshmallow's four calls for every value.
+
+    Those calls were a sixth of a search's response time. A test holds the two dumps equal.
+    """
+
+    def __init__(self) -> None:
+        super().__init__(fields.Nested(ProductSummarySchema), required=True)
+
+    def _serialize(self, value: Any, *args: Any, **kwargs: Any) -> list[dict[str, Any]]:
+        return [
+            {
+                "id": str(row.id),
+                "code": row.code,
+                "name": row.name,
+                "unit": row.unit,
+                "price": f"{row.price:.4f}",
+                "listPrice": f"{row.list_price:.4f}",
+                "imageUrl": row.image_url,
+                "barcodes": row.barcodes,
+                "active": row.active,
+                "stockQty": row.stock_qty,
+            }
+            for row in value
+        ]
+
+
 class ProductListSchema(BaseSchema):
-    items = fields.List(fields.Nested(ProductSummarySchema), required=True)
+    items = ProductSummaries()
 
 
 class CataloguePageSchema(PageSchema, ProductListSchema):

@@ -2,6 +2,8 @@ from urllib.parse import quote
 
 import pytest
 
+from ferrule.catalogue.schemas import ProductListSchema, ProductSummarySchema
+from ferrule.catalogue.service import list_products_by_id
 from tests.factories import (
     create_account_price,
     create_category,
@@ -65,6 +67,16 @@ def test_lookup_by_ids_includes_withdrawn_products_and_skips_absent_ones(client)
         (str(active.id), True),
         (str(withdrawn.id), False),
     ]
+
+
+def test_list_dumps_a_product_as_the_summary_schema_does(store):
+    product = create_product(images=["/front.png"], barcodes=["5012345678900"])
+    create_stock_level(product=product, store=store, qty=3)
+    rows = list_products_by_id([product.id], account_id=None, store_id=store.id)
+
+    dumped = ProductListSchema().dump({"items": rows})
+
+    assert dumped["items"] == ProductSummarySchema(many=True).dump(rows)
 
 
 def test_lookup_refuses_more_than_200_ids(client):
