@@ -59,7 +59,11 @@ def generate_rewrites(query: SearchQuery) -> Iterator[str]:
     corrections = {word: list_corrections(word, vocabulary) for word in unknown_words}
     respellings = list_respellings(search, corrections)
     # An unknown word may be a brand that the supplier does not stock.
-    omissions = {word: "" for word in corrections if PROTECTED_TOKENS.isdisjoint(corrections[word])}
+    omissions = {
+        word: ""
+        for word, candidates in corrections.items()
+        if PROTECTED_TOKENS.isdisjoint(candidates[:1])
+    }
     rewrites = (
         *respellings,
         *list_phrase_completions(query),
@@ -85,12 +89,13 @@ def list_respellings(search: str, corrections: dict[str, list[str]]) -> list[str
 def list_phrase_completions(query: SearchQuery) -> list[str]:
     """Complete a partly typed synonym: "choc bl" becomes "choc block"."""
     search = query.text.lower()
-    endings = [" ".join(search.split()[-word_count:]) for word_count in (1, 2)]
+    endings = (" ".join(search.split()[-word_count:]) for word_count in (1, 2))
     completions = {
         search + phrase.removeprefix(ending)
-        for phrase in map(" ".join, query.thesaurus.links)
         for ending in endings
-        if len(ending) >= MIN_WORD_LENGTH and phrase.startswith(ending)
+        if len(ending) >= MIN_WORD_LENGTH
+        for phrase in query.thesaurus.phrase_texts
+        if phrase.startswith(ending)
     }
     return sorted(completions)[:MAX_PHRASE_COMPLETIONS]
 

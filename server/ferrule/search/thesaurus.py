@@ -40,6 +40,7 @@ class Thesaurus:
         for replacement, terms in equivalents.items():
             self.links[replacement].update(Alternative(term) for term in terms)
         self.max_phrase_length = max(map(len, self.links), default=1)
+        self.phrase_texts = [" ".join(phrase) for phrase in self.links]
         self.words = {token for phrase in self.links for token in phrase if token.isalpha()}
 
     def get_synonyms(self, phrase: Phrase) -> set[Alternative]:

@@ -18,9 +18,10 @@ DEMO_PRODUCTS = DEMO_DIRECTORY / "data" / "products.csv"
         (DEMO_PRODUCTS, "tuning_queries.csv"),
         (DEMO_PRODUCTS, "fresh_queries_1.csv"),
         (DEMO_PRODUCTS, "fresh_queries_2.csv"),
+        (DEMO_PRODUCTS, "fresh_queries_3.csv"),
         (DATA_DIRECTORY / "terse_products.csv", "terse_queries.csv"),
     ],
-    ids=["tuning", "fresh_1", "fresh_2", "terse"],
+    ids=["tuning", "fresh_1", "fresh_2", "fresh_3", "terse"],
 )
 def test_expected_product_is_in_the_top_five_for_90_percent_of_queries(
     search, products_path, queries_name
