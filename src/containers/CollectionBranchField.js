@@ -42,7 +42,7 @@ const CollectionBranchField = ({
   onChange,
 }) => {
   const colors = useColors();
-  const {query, branches, userBranch} = useBranches();
+  const {query, branches, userBranch, chooseBranch} = useBranches();
   const getBadge = useAvailability(lines);
   const {fieldRef} = useFieldReveal(error);
   const [isOpen, setIsOpen] = useState(false);
@@ -59,6 +59,14 @@ const CollectionBranchField = ({
       selectDefault();
     }
   }, [defaultStoreId]);
+
+  // A user with no location is then not asked again, for stock or for a quote.
+  const selectBranch = selectedStoreId => {
+    onChange(selectedStoreId);
+    if (!userBranch) {
+      chooseBranch(selectedStoreId);
+    }
+  };
 
   const openSheet = () => {
     Keyboard.dismiss();
@@ -83,7 +91,7 @@ const CollectionBranchField = ({
         title="Collect from"
         storeId={storeId}
         getBadge={getBadge}
-        onChange={onChange}
+        onChange={selectBranch}
         onClose={() => setIsOpen(false)}
       />
     </View>

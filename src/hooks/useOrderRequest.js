@@ -9,10 +9,11 @@ const MUTATION_KEY = ['createOrder'];
 
 // The server gives these before it looks up clientRequestId, so on a retry they
 // say nothing about the first attempt.
-const INCONCLUSIVE_STATUSES = [401, 429];
+const isInconclusiveRefusal = ({status, code}) =>
+  status === 401 || status === 429 || code === 'account_not_linked';
 
 const isConclusive = (error, isRetry) =>
-  error.isRefusal && !(isRetry && INCONCLUSIVE_STATUSES.includes(error.status));
+  error.isRefusal && !(isRetry && isInconclusiveRefusal(error));
 
 /**
  * Sends an order at most once. The request is stored before it is sent, and

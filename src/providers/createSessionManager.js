@@ -132,8 +132,11 @@ const createSessionManager = ({config, crashReporter, tokenStore}) => {
     baseUrl: config.apiUrl,
     getToken: () => token,
     onUnauthorized: expireSession,
-    onAccountNotLinked: () =>
-      updateUser({...snapshot.user, accountId: null, linkedAt: null}),
+    onAccountNotLinked: () => {
+      const user = {...snapshot.user, accountId: null, linkedAt: null};
+      // Deferred, so that the store is still open when the caller is rejected.
+      setTimeout(() => updateUser(user));
+    },
     onInvalidPayload: recordError,
   });
 

@@ -1,6 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
-import {useCallback, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import EmptyView from '~components/Common/EmptyView';
@@ -12,6 +12,7 @@ import {useCartSelector} from '~hooks/useCart';
 import useCartRefresh from '~hooks/useCartRefresh';
 import useCheckout from '~hooks/useCheckout';
 import useIsOnline from '~hooks/useIsOnline';
+import useToast from '~hooks/useToast';
 import {spacing} from '~theme/metrics';
 import formatCount from '~utils/formatCount';
 import CartFooter from './CartFooter';
@@ -33,9 +34,13 @@ const CartScreen = ({navigation}) => {
   const isLocked = useCartSelector(cart => cart.pendingRequest !== null);
   const isOnline = useIsOnline();
   const refreshCart = useCartRefresh();
+  const {hideToast} = useToast();
   const checkout = useCheckout();
   const [isFormFirst] = useState(productIds.length > MAX_LINES_ABOVE_FORM);
   const hasLines = productIds.length > 0;
+
+  // A toast from the previous screen would cover the form, to offer this screen.
+  useEffect(() => hideToast(), [hideToast]);
 
   useFocusEffect(
     useCallback(() => {
