@@ -1,6 +1,7 @@
 import {useMutation} from '@tanstack/react-query';
 import {fetchProductsById} from '~services/productService';
 import useApi from './useApi';
+import useDeviceProducts from './useDeviceProducts';
 import useDialog from './useDialog';
 
 /** A product that the server does not return is treated as withdrawn. */
@@ -17,15 +18,28 @@ const toCurrentLine = ({productId, code, name, unit, qty}, products) => ({
 
 /**
  * Converts the priced lines of an order or a quote to `{product, qty}` lines at
- * today's prices. Call `mutate(lines, {onSuccess})`; a failure is shown.
+ * today's prices or, if the request fails, at the device's: the cart reprices
+ * those before they are ordered. Call `mutate(lines, {onSuccess})`; a failure is
+ * shown.
  */
 const useCurrentLines = () => {
   const api = useApi();
   const {showMessage} = useDialog();
+  const {findById} = useDeviceProducts();
+
+  const loadProducts = ids =>
+    fetchProductsById(api, ids).catch(error => {
+      const products = ids.map(findById);
+      if (products.includes(undefined)) {
+        throw error;
+      }
+      return products;
+    });
+
   return useMutation({
     mutationFn: async lines => {
       const ids = [...new Set(lines.map(line => line.productId))];
-      const products = await fetchProductsById(api, ids);
+      const products = await loadProducts(ids);
       return lines.map(line => toCurrentLine(line, products));
     },
     onError: ({message}) =>

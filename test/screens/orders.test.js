@@ -73,6 +73,28 @@ describe('orders', () => {
     expect(await screen.findByText('£3.00 each')).toBeOnTheScreen();
   });
 
+  it("reorders at the device's price when the request fails", async () => {
+    server
+      .onGet('/products')
+      .reply(200, {items: [buildProduct({price: '3.0000'})]});
+    await openOrder();
+    await advanceTime(5000);
+    server.onGet('/products').networkError();
+    await press('Reorder');
+
+    expect(await screen.findByText('£3.00 each')).toBeOnTheScreen();
+  });
+
+  it('refuses to reorder a product that has no known price', async () => {
+    server.onGet('/products').networkError();
+    await openOrder();
+    await press('Reorder');
+
+    expect(
+      await screen.findByText("Couldn't get today's prices"),
+    ).toBeOnTheScreen();
+  });
+
   it('names a line that it could not reorder', async () => {
     server
       .onGet('/products')
