@@ -6,6 +6,7 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import TabBar from '~components/Navigation/TabBar';
+import useUserChangeCount from '~hooks/useUserChangeCount';
 import {accountScreens} from './accountScreens';
 import {billingScreens} from './billingScreens';
 import {branchScreens} from './branchScreens';
@@ -42,17 +43,22 @@ const TABS = [
 
 const renderTabBar = props => <TabBar {...props} />;
 
-const HomeTabs = () => (
-  <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
-    {TABS.map(({name, options, component}) => (
-      <Tabs.Screen
-        key={name}
-        name={name}
-        options={options}
-        component={component}
-      />
-    ))}
-  </Tabs.Navigator>
-);
+const HomeTabs = () => {
+  const userChangeCount = useUserChangeCount();
+  return (
+    <Tabs.Navigator screenOptions={{headerShown: false}} tabBar={renderTabBar}>
+      {TABS.map(({name, options, component}) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          // A new key closes the lists and orders that the previous user left open.
+          navigationKey={String(userChangeCount)}
+          options={options}
+          component={component}
+        />
+      ))}
+    </Tabs.Navigator>
+  );
+};
 
 export default HomeTabs;

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildAccount, buildUser} from '../support/fixtures';
 import {
+  advanceTime,
   enterText,
   openTab,
   press,
@@ -30,6 +31,24 @@ const submitCode = async () => {
   await press('Send code');
   await enterText('6-digit code', '123456');
   return app;
+};
+
+/** Gets a 401 on Orders as user 1, then signs in as `userId`. */
+const signInAfterExpiry = async userId => {
+  server
+    .onPost('/auth/session')
+    .reply(200, {token: 'new-token', user: buildUser({id: userId})});
+  await renderApp({user: buildUser({id: '1'})});
+  await openTab('Account');
+  server
+    .onGet('/orders')
+    .replyOnce(401, {code: 'unauthorized', message: 'Sign in', fields: {}});
+  await press(/^Orders/);
+  await screen.findByText(/been signed out/);
+  await press('Sign in');
+  await press('Send code');
+  await enterText('6-digit code', '123456');
+  await advanceTime(1000);
 };
 
 beforeEach(() => {
@@ -84,6 +103,18 @@ describe('sign-in', () => {
     await renderApp({user: buildUser()});
 
     expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();
+  });
+
+  it('returns the same user to their screen after a 401', async () => {
+    await signInAfterExpiry('1');
+
+    expect(screen.getByRole('heading', {name: 'Orders'})).toBeOnTheScreen();
+  });
+
+  it("closes the previous user's screens for another user", async () => {
+    await signInAfterExpiry('2');
+
+    expect(screen.getByRole('heading', {name: 'Account'})).toBeOnTheScreen();
   });
 
   it('revokes the session on sign-out', async () => {
