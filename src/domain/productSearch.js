@@ -4,6 +4,8 @@ const MAX_RECENT_SEARCHES = 8;
 const NUMBER_OR_WORD = /\d+(?:\.\d+)?|[a-z]+/g;
 // The 2 of mm² is part of the unit, and must not match as a size.
 const SQUARE_MILLIMETRES = /mm[2²](?!\d)/g;
+// Words match by prefix, so "switch" and "fus" find "switches" and "fuse" too.
+const PLURAL_ENDING = /([a-z]{3,}?)(?:ies|es|s)\b/gi;
 
 /** Splits `text` into words and numbers, so that "1.0mm²" is "1" and "mm". */
 const tokenize = text =>
@@ -35,7 +37,7 @@ const getProductTokens = product => {
  * word of `search`, after any that have it as their code or barcode.
  */
 export const searchProducts = (products, search) => {
-  const searchTokens = tokenize(search);
+  const searchTokens = tokenize(search.replace(PLURAL_ENDING, '$1'));
   if (searchTokens.length === 0) {
     return search.trim() ? [] : products;
   }

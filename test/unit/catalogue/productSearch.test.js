@@ -14,6 +14,8 @@ describe('searchProducts', () => {
     ['earth TWIN 2.5', ['TE25-100']],
     ['2.5 mm2 cab', ['TE25-100']],
     ['6a', ['MCB-B6']],
+    ['6a MCBs', ['MCB-B6']],
+    ['2.5 cables', ['TE25-100']],
     ['te15', ['TE15-100']],
     ['0050000463916', ['MCB-B16']],
     ['twin mcb', []],
