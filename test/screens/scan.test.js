@@ -29,6 +29,17 @@ const openContinuousScan = async () => {
   await press('Add to order', 'radio');
 };
 
+const openScanToNewList = async name => {
+  await openContinuousScan();
+  await openTab('Lists');
+  await press('Create a list');
+  await enterText('List name', name);
+  await pressAndDismiss('Create list');
+  await openTab('Scan');
+  await press('Choose where scans are added');
+  await press(name, 'radio');
+};
+
 /** Holds `visibleCode` in front of the camera; null shows no code. */
 const showCode = async (visibleCode, durationMs = 500) => {
   act(() => app.device.setState({visibleCode}));
@@ -95,7 +106,7 @@ describe('the camera', () => {
   it('can be restarted after it fails', async () => {
     await openScan();
     act(() => getScannerProps().onError(new Error('Camera in use')));
-    await press('Try again');
+    await press('Retry');
     expect(isCameraActive()).toBe(true);
   });
 
@@ -193,17 +204,18 @@ describe('continuous mode', () => {
   });
 
   it('adds to a chosen list and not to the order', async () => {
-    await openContinuousScan();
-    await openTab('Lists');
-    await press('Create a list');
-    await enterText('List name', 'Van');
-    await pressAndDismiss('Create list');
-    await openTab('Scan');
-    await press('Choose where scans are added');
-    await press('Van', 'radio');
+    await openScanToNewList('Van');
     await showCode(SOCKET_CODE);
     expect(getQuantityText()).toBe('1');
     expect(screen.getByLabelText('Current order, 0 lines')).toBeVisible();
+  });
+
+  it('searches for the chosen list after an unknown code', async () => {
+    mockCode(UNKNOWN_CODE, []);
+    await openScanToNewList('Van');
+    await showCode(UNKNOWN_CODE);
+    await press('Search the catalogue');
+    expect(screen.getByText('To “Van”')).toBeVisible();
   });
 
   it('sends a guest to sign-in', async () => {

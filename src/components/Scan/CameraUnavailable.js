@@ -28,7 +28,7 @@ const CameraUnavailable = ({camera, onTypeCode}) => {
       tone: 'error',
       title: "Couldn't start the camera",
       message: 'Close any other app that is using it, then try again.',
-      action: {label: 'Try again', onPress: camera.clearFailure},
+      action: {label: 'Retry', onPress: camera.clearFailure},
     },
   }[camera.status];
 

@@ -44,6 +44,19 @@ const ScanScreen = ({navigation}) => {
     }
   };
 
+  // The catalogue adds to the order, so a list's scans use the list's search.
+  const openSearch = search => {
+    if (isContinuous && list) {
+      navigation.navigate('AddProducts', {listId: list.id, search});
+    } else {
+      navigation.navigate('CatalogueTab', {
+        screen: 'Catalogue',
+        params: {search},
+        pop: true,
+      });
+    }
+  };
+
   const modeControls = (
     <View style={styles.modes}>
       <View style={styles.segments}>
@@ -81,13 +94,7 @@ const ScanScreen = ({navigation}) => {
           actions: <CartButton />,
           children: modeControls,
         }}
-        onSearch={search =>
-          navigation.navigate('CatalogueTab', {
-            screen: 'Catalogue',
-            params: {search},
-            pop: true,
-          })
-        }
+        onSearch={openSearch}
       />
       <ChoiceSheet
         isOpen={isSheetOpen}

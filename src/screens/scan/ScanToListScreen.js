@@ -26,7 +26,7 @@ const ScanToListScreen = ({navigation, route}) => {
         subtitle: listName,
         onBack: () => navigation.goBack(),
       }}
-      onSearch={() => navigation.replace('AddProducts', {listId})}
+      onSearch={search => navigation.replace('AddProducts', {listId, search})}
     />
   );
 };
