@@ -41,7 +41,7 @@ test('branches without location', async ({app, page}) => {
   await captureScreen(page, 'branches-no-match');
 
   await openBranches(app, {locationPermission: 'timeout'});
-  await expect(app.getButton('Try again')).toBeVisible();
+  await expect(app.getButton('Retry')).toBeVisible();
   await app.setDevice({isOnline: false});
   await captureScreen(page, 'branches-offline');
 });

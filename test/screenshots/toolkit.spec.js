@@ -119,7 +119,7 @@ test('cable sizing without offers', async ({app, page}) => {
   await captureCard('Finding the best price', 'loading');
 
   await (await pendingRoute).abort();
-  await captureCard('Couldn’t load prices', 'error');
+  await captureCard("Couldn't load prices", 'error');
 
   await page.route('**/cables?*', route => route.fulfill({json: {items: []}}));
   await app.tap('Retry');

@@ -25,7 +25,7 @@ const STATUSES = {
     icon: PackageSearch,
     message: 'None in the catalogue. Ask your branch',
   },
-  error: {icon: CircleAlert, message: 'Couldn’t load prices'},
+  error: {icon: CircleAlert, message: "Couldn't load prices"},
 };
 
 // The narrowest that the description gets before the button wraps below it.

@@ -87,7 +87,7 @@ const describeZs = (circuit, {checks: {zs}}) => {
     const reason =
       zs.maxZsOhms === null
         ? 'the limits here are for 230 V to earth'
-        : `above ${formatSize(MAX_ZS_SIZE_MM2)} it needs the cable’s reactance`;
+        : `above ${formatSize(MAX_ZS_SIZE_MM2)} it needs the cable's reactance`;
     return {
       summary: 'Not checked',
       working: [`Zs is unchecked: ${reason}. Work it out separately`],
@@ -135,7 +135,7 @@ const listAssumptions = (circuit, {checks: {zs}}) => {
   const cpcSize = formatSize(zs.cpcSizeMm2);
   return [
     circuit.type === 'twin_and_earth'
-      ? `The protective conductor is the cable’s own ${cpcSize} earth.`
+      ? `The protective conductor is the cable's own ${cpcSize} earth.`
       : `The protective conductor is a ${cpcSize} core, the same size as the line. Armour or conduit as the only earth is not covered.`,
     selection.type !== circuit.type &&
       `${CABLE_TYPES[circuit.type].label} is rated at 70 °C here, to suit ordinary terminals.`,

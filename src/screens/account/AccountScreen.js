@@ -30,7 +30,7 @@ const AccountScreen = ({navigation}) => {
           subtitle={
             account
               ? `${account.name} · ${account.accountNumber}`
-              : (user?.email ?? 'Orders, quotes and statements')
+              : (user?.email ?? 'Orders, quotations and statements')
           }>
           {account && <CreditSummary account={account} />}
         </ScreenHeader>

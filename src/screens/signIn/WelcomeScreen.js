@@ -18,7 +18,7 @@ import {spacing} from '~theme/metrics';
 const BENEFITS = [
   {icon: Tag, label: 'Your account prices'},
   {icon: Package, label: 'Order for collection or delivery'},
-  {icon: ReceiptText, label: 'Quotes, statements and exports'},
+  {icon: ReceiptText, label: 'Quotations, statements and exports'},
 ];
 
 const WelcomeScreen = ({navigation}) => {

@@ -26,7 +26,7 @@ const LocationNotice = ({
       tone="info"
       icon={LocateOff}
       message={MESSAGES_BY_REASON[failureReason]}
-      actionLabel={isDenied ? 'Open settings' : 'Try again'}
+      actionLabel={isDenied ? 'Open settings' : 'Retry'}
       onAction={isDenied ? onOpenSettings : onRetry}
     />
   );

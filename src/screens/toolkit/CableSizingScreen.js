@@ -28,7 +28,7 @@ const CableSizingScreen = ({navigation}) => {
   const shareReport = () =>
     share
       .shareText({title: 'Cable sizing', text: formatSizingReport(form.report)})
-      .catch(() => showToast({message: 'Couldn’t share the result'}));
+      .catch(() => showToast({message: "Couldn't share the result"}));
 
   return (
     <ScreenLayout header={<ScreenHeader title="Cable sizing" />}>

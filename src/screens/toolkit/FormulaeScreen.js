@@ -9,7 +9,7 @@ import useToolInputs from '~hooks/useToolInputs';
 
 /** Each key is also the name of the formula's stored inputs. */
 const FORMULAE = {
-  ohmsLaw: {label: 'Ohm’s law', Calculator: OhmsLawCalculator},
+  ohmsLaw: {label: "Ohm's law", Calculator: OhmsLawCalculator},
   threePhase: {label: 'Three phase', Calculator: ThreePhaseCalculator},
   powerFactor: {label: 'Power factor', Calculator: PowerFactorCalculator},
 };

@@ -44,7 +44,7 @@ const ToolkitScreen = ({navigation}) => (
         <ToolTile
           icon={Sigma}
           title="Formulae"
-          description="Ohm’s law, three-phase, power factor"
+          description="Ohm's law, three-phase, power factor"
           onPress={() => navigation.navigate('Formulae')}
         />
       </FieldRow>

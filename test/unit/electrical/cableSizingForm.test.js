@@ -25,7 +25,7 @@ describe('a 9.5 kW shower on a B50 over 18 m', () => {
     'Capacity (pass): 41.3 ≤ 50 ≤ 64 A',
     '4.4 mV/A/m × 41.3 A × 18 m ÷ 1000 = 3.27 V',
     'Earth loop Zs (pass): 0.49 of 0.87 \u2126',
-    'the cable’s own 4 mm² earth',
+    "the cable's own 4 mm² earth",
     'Not checked: TT systems, fault withstand',
   ])('shares "%s"', expected => {
     expect(formatSizingReport(evaluateShower().report)).toContain(expected);

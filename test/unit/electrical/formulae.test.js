@@ -114,7 +114,7 @@ describe('power factor', () => {
 
   it('refuses more kW than kVA', () => {
     expect(evaluate({powerKw: '6', apparentPowerKva: '5'})).toEqual({
-      errors: {apparentPowerKva: 'kVA can’t be less than kW'},
+      errors: {apparentPowerKva: "kVA can't be less than kW"},
       result: null,
     });
   });

@@ -103,7 +103,7 @@ export const evaluatePowerFactorForm = inputs => {
   const powerFactor = values.powerFactor ?? powerKw / apparentPowerKva;
   if (powerFactor > 1) {
     return {
-      errors: {apparentPowerKva: 'kVA can’t be less than kW'},
+      errors: {apparentPowerKva: "kVA can't be less than kW"},
       result: null,
     };
   }
