@@ -15,7 +15,8 @@ from ferrule.search.thesaurus import (
 )
 
 MIN_PREFIX_LENGTH = 3
-UNIT_WORDS = frozenset(("amp", "core", "curve", "gang", "phase", "pole", "type", "way"))
+CURVE_LETTERS = ("b", "c", "d")
+UNIT_WORDS = ("amp", "core", "curve", "gang", "phase", "pole", "type", "way")
 
 # One of these in a name's subject marks an accessory, unless the search has it too.
 ACCESSORY_NOUNS = (
@@ -56,8 +57,11 @@ class Term:
 
     @property
     def is_subject(self) -> bool:
-        """Whether the term can say what a product is, as a size or a unit cannot."""
-        return any(token[0].isalpha() and token not in UNIT_WORDS for token in self.phrase)
+        """Whether the term can say what a product is, as a size or a partly typed unit cannot."""
+        return any(
+            token[0].isalpha() and not any(unit.startswith(token) for unit in UNIT_WORDS)
+            for token in self.phrase
+        )
 
 
 @dataclass(frozen=True)
@@ -113,7 +117,7 @@ def build_tsqueries(query: SearchQuery) -> dict[str, str]:
 
     def format_exact_term(term: Term) -> str:
         exact = [alternative for alternative in term.alternatives if alternative.is_exact]
-        if len(exact) == 1 and not query.completions.issuperset(term.words):
+        if len(exact) == 1 and not all(is_whole_word(word, query) for word in term.words):
             # No product can match exactly, so every match is as good as the next.
             return format_alternatives(term.alternatives, format_anywhere)
         return format_alternatives(exact, format_in_name)
@@ -132,6 +136,11 @@ def build_tsqueries(query: SearchQuery) -> dict[str, str]:
         "subject_query": subject_query or match_query,
         "accessory_query": " | ".join(f"{noun}:A" for noun in list_unrequested_accessories(query)),
     }
+
+
+def is_whole_word(word: str, query: SearchQuery) -> bool:
+    """A single letter is the start of a word, unless it can be a breaker's curve."""
+    return word in query.completions and (len(word) > 1 or word in CURVE_LETTERS)
 
 
 def is_prefix(token: str, query: SearchQuery) -> bool:

@@ -15,7 +15,7 @@ DECLARE
         -- 2,5 -> 2.5
         ['(\d),(?=\d)', '\1.'],
         -- .75 -> 0.75
-        [' \.(?=\d)', ' 0.'],
+        ['([^a-z0-9.]|\dx)\.(?=\d)', '\10.'],
         -- 2.50 -> 2.5, 1.0 -> 1, mm2 -> mm
         ['(\.\d*[1-9])0+(?!\d)|\.0+(?!\d)|(mm)2(?![\d.])', '\1\2'],
         -- Punctuation other than a decimal point.
@@ -107,7 +107,8 @@ BEGIN
         unit := split_part(token, '_', 2);
         IF unit <> '' THEN
             token := split_part(token, '_', 1);
-            token := coalesce(number_words ->> token, token) || coalesce(units ->> unit, ' ' || unit);
+            token := coalesce(number_words ->> token, token)
+                || coalesce(units ->> unit, ' ' || unit);
         END IF;
         result := result || replace(token, '*', 'x') || ' ';
     END LOOP;
@@ -115,7 +116,9 @@ BEGIN
         result := replace(result, rule[1], rule[2]);
     END LOOP;
     -- On a breaker that names no curve, "Type B" is the curve. Elsewhere it is the RCD or USB type.
-    IF result LIKE ANY ('{% mcb %,% rcbo %,% afdd %,% breaker %}') AND result NOT LIKE '%curve%' THEN
+    IF result LIKE ANY ('{% mcb %,% rcbo %,% afdd %,% breaker %}')
+        AND result NOT LIKE '%curve%'
+    THEN
         result := regexp_replace(result, ' type([bcd])\M', ' \1curve');
     END IF;
     RETURN trim(result);

@@ -80,16 +80,17 @@ $$;
 CREATE FUNCTION public.build_product_vector(name text, brand text, specs jsonb) RETURNS tsvector
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 DECLARE
-    subject_length integer := length((regexp_split_to_array(
-        name, '\s(?:for|with|c/w|w/|incl?|to suit|suits|(?:box|pack|bag|tub) of)\M|(?<=\dm) box\M', 'i'
-    ))[1]);
+    subject_end_pattern CONSTANT text :=
+        '\s(?:for|with|c/w|incl?|to suit|suits|(?:box|pack|bag|tub) of)\M|(?<=\dm) box\M';
+    subject_length integer := length((regexp_split_to_array(name, subject_end_pattern, 'i'))[1]);
     subject text := public.normalize_search_text(left(name, subject_length));
     remainder text := public.normalize_search_text(nullif(substr(name, subject_length + 1), ''));
     name_tokens text;
     minor_tokens text;
     -- A maker's part number in the name, without separators: 221-413 -> 221413.
-    part_number text := public.normalize_product_code(
-        substring(name FROM '\m[A-Za-z]*\d{3,}(?:[-/]\d{3,})+\M|\m[A-Za-z]+-?\d{3,}[A-Za-z0-9]*\M'));
+    part_number text := public.normalize_product_code(substring(
+        name FROM '\m[A-Za-z]*\d{3,}(?:[-/]\d{3,})+\M|\m[A-Za-z]+-?\d{3,}[A-Za-z0-9]*\M'
+    ));
 BEGIN
     -- In "Tails 25mm with 16mm Earth" the second size is not the product's own.
     IF subject ~ '\dmm' AND remainder ~ '\dmm' THEN

@@ -43,7 +43,9 @@ BEGIN
             )
         INTO old_words, new_words;
     WHEN 'DELETE' THEN
-        old_words := ARRAY(SELECT DISTINCT public.extract_search_words(search_vector) FROM old_rows);
+        old_words := ARRAY(
+            SELECT DISTINCT public.extract_search_words(search_vector) FROM old_rows
+        );
     WHEN 'TRUNCATE' THEN
         old_words := ARRAY(SELECT word FROM public.search_words);
     END CASE;
