@@ -17,7 +17,7 @@ export const createProductSnapshot = ({
  * Returns `line` with today's `product`. `previousPrice` holds the price that
  * the user last agreed to, for as long as today's differs from it.
  */
-export const refreshLine = (line, product) => {
+const refreshLine = (line, product) => {
   const agreedPrice = line.previousPrice ?? line.product.price;
   return {
     product: createProductSnapshot(product),
@@ -26,6 +26,28 @@ export const refreshLine = (line, product) => {
       previousPrice: agreedPrice,
     }),
   };
+};
+
+const isSameLine = (first, second) =>
+  JSON.stringify(first) === JSON.stringify(second);
+
+/**
+ * Refreshes the lines of the requested `ids`; one that is not in `products` has
+ * been deleted. An unchanged line keeps its identity, so its row does not render.
+ */
+export const refreshLines = (lines, ids, products) => {
+  const productsById = new Map(products.map(product => [product.id, product]));
+  return lines.map(line => {
+    if (!ids.includes(line.product.id)) {
+      return line;
+    }
+    const product = productsById.get(line.product.id);
+    const nextLine = refreshLine(
+      line,
+      product ?? {...line.product, active: false},
+    );
+    return isSameLine(line, nextLine) ? line : nextLine;
+  });
 };
 
 /** True if the user must confirm a change to `line` before it is ordered. */

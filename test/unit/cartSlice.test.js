@@ -30,6 +30,12 @@ describe('cart', () => {
     expect(lines[0].previousPrice).toBeUndefined();
   });
 
+  it('keeps its identity when a refresh changes nothing', () => {
+    const cart = applyActions(addSocket);
+
+    expect(reducer(cart, refreshPrice('2.8600'))).toBe(cart);
+  });
+
   it('marks a product that the server has deleted as withdrawn', () => {
     const {lines} = applyActions(
       addSocket,

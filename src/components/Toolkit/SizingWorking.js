@@ -1,3 +1,4 @@
+import {memo, useDeferredValue} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Share from 'lucide-react-native/icons/share';
 import Badge from '~components/Common/Badge';
@@ -23,8 +24,7 @@ const Section = ({title, verdict, lines}) => (
   </View>
 );
 
-/** Each check's working, then what the result assumes and leaves out. */
-const SizingWorking = ({report, onShare}) => (
+const Working = memo(({report, onShare}) => (
   <>
     <SplitRow>
       <Heading>Working</Heading>
@@ -44,7 +44,18 @@ const SizingWorking = ({report, onShare}) => (
       <Section title="Assumptions" lines={report.assumptions} />
     </RowGroup>
   </>
-);
+));
+
+/**
+ * Each check's working, then what the result assumes and leaves out. It is long
+ * and below the inputs, so a keystroke paints the result first.
+ */
+const SizingWorking = ({report, onShare}) => {
+  const deferredReport = useDeferredValue(report);
+  return (
+    deferredReport && <Working report={deferredReport} onShare={onShare} />
+  );
+};
 
 const styles = StyleSheet.create({
   section: {gap: spacing.tight, paddingVertical: spacing.gap},

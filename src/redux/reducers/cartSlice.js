@@ -1,5 +1,9 @@
-import {createSlice} from '@reduxjs/toolkit';
-import {createProductSnapshot, MAX_CART_LINES, refreshLine} from '~domain/cart';
+import {createSlice, original} from '@reduxjs/toolkit';
+import {
+  createProductSnapshot,
+  MAX_CART_LINES,
+  refreshLines,
+} from '~domain/cart';
 import {EMPTY_FULFILMENT} from '~domain/fulfilment';
 import {mergeLines} from '~domain/lineMerge';
 
@@ -48,20 +52,16 @@ const cartSlice = createSlice({
         state.lines.splice(index, 0, line);
       }
     }),
-    // A requested id that the server does not return has been deleted.
     productsRefreshed: guardEdit((state, {payload: {ids, products}}) => {
-      state.lines = state.lines.map(line => {
-        if (!ids.includes(line.product.id)) {
-          return line;
-        }
-        const product = products.find(({id}) => id === line.product.id);
-        return refreshLine(line, product ?? {...line.product, active: false});
-      });
+      // Reading through the draft would create a proxy for every line.
+      refreshLines(original(state).lines, ids, products).forEach(
+        (line, index) => {
+          state.lines[index] = line;
+        },
+      );
     }),
     pricesAccepted: guardEdit((state, {payload: productIds}) => {
-      state.lines
-        .filter(line => productIds.includes(line.product.id))
-        .forEach(line => delete line.previousPrice);
+      productIds.forEach(id => delete findLine(state, id)?.previousPrice);
     }),
     withdrawnLinesRemoved: guardEdit(state => {
       state.lines = state.lines.filter(line => line.product.active);

@@ -24,6 +24,9 @@ import ChangeReviewSheet from './ChangeReviewSheet';
 // In a longer cart the form comes first, or it would be many screens down.
 const MAX_LINES_ABOVE_FORM = 8;
 
+// Small batches keep each render within a few frames.
+const LINES_PER_BATCH = 2;
+
 const renderScrollView = props => <FieldScrollView {...props} />;
 
 const CartScreen = ({navigation}) => {
@@ -86,7 +89,10 @@ const CartScreen = ({navigation}) => {
               />
             )}
             renderScrollComponent={renderScrollView}
-            initialNumToRender={MAX_LINES_ABOVE_FORM}
+            initialNumToRender={
+              isFormFirst ? LINES_PER_BATCH : MAX_LINES_ABOVE_FORM
+            }
+            maxToRenderPerBatch={LINES_PER_BATCH}
             windowSize={7}
             // Android drops the focus of a clipped TextInput.
             removeClippedSubviews={false}

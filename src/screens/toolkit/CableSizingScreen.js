@@ -11,6 +11,7 @@ import {evaluateCableSizingForm} from '~domain/electrical/forms/cableSizingForm'
 import useAdapters from '~hooks/useAdapters';
 import useAddToOrder from '~hooks/useAddToOrder';
 import useCableOffers from '~hooks/useCableOffers';
+import useStableCallback from '~hooks/useStableCallback';
 import useToast from '~hooks/useToast';
 import useToolInputs from '~hooks/useToolInputs';
 import useUserBranch from '~hooks/useUserBranch';
@@ -25,10 +26,11 @@ const CableSizingScreen = ({navigation}) => {
   const offerParams = getOfferParams(form);
   const {status, offers, retry} = useCableOffers(offerParams, branch?.id);
 
-  const shareReport = () =>
+  const shareReport = useStableCallback(() =>
     share
       .shareText({title: 'Cable sizing', text: formatSizingReport(form.report)})
-      .catch(() => showToast({message: "Couldn't share the result"}));
+      .catch(() => showToast({message: "Couldn't share the result"})),
+  );
 
   return (
     <ScreenLayout header={<ScreenHeader title="Cable sizing" />}>
@@ -44,9 +46,10 @@ const CableSizingScreen = ({navigation}) => {
         />
         <CircuitFields form={form} />
         <ConditionsCard form={form} />
-        {offerParams && (
-          <SizingWorking report={form.report} onShare={shareReport} />
-        )}
+        <SizingWorking
+          report={offerParams ? form.report : null}
+          onShare={shareReport}
+        />
       </CableSizingBody>
     </ScreenLayout>
   );
