@@ -1,4 +1,4 @@
-from sqlalchemy import CheckConstraint, Index, func
+from sqlalchemy import CheckConstraint, ColumnElement, Index, SQLColumnExpression, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from ferrule.database import (
@@ -35,12 +35,18 @@ class TradeAccount(Base):
     credit_limit: Mapped[MoneyColumn]
     # Negative when the account is in credit.
     balance: Mapped[MoneyColumn] = mapped_column(server_default="0")
+    # Set by a trigger. Decides whether the balance includes an invoice that arrives later.
+    balance_updated_at: Mapped[TimestampNow]
     overdue: Mapped[MoneyColumn] = mapped_column(server_default="0")
     currency: Mapped[str] = mapped_column(server_default="GBP")
     price_band: Mapped[OptionalText]
     updated_at: Mapped[TimestampNow]
 
 
-# People type an account number in either case, with or without its spaces and hyphens.
-ACCOUNT_NUMBER_KEY = func.upper(func.translate(TradeAccount.account_number, " -", ""))
+def build_account_number_key(account_number: SQLColumnExpression[str]) -> ColumnElement[str]:
+    """People type an account number in either case, with or without its spaces and hyphens."""
+    return func.upper(func.translate(account_number, " -", ""))
+
+
+ACCOUNT_NUMBER_KEY = build_account_number_key(TradeAccount.account_number)
 Index("ix_trade_accounts_account_number_key", ACCOUNT_NUMBER_KEY, unique=True)

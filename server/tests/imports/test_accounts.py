@@ -85,5 +85,12 @@ def test_error_does_not_quote_link_code(run_import):
 
 
 def test_account_numbers_that_are_typed_alike_are_refused(run_import):
-    with pytest.raises(ImportFileError, match="Database error: duplicate key"):
+    with pytest.raises(ImportFileError, match="Row 2, column account_number: 'A-1' differs"):
         run_import("accounts", HEADER, "A-1,Calder,500,0", "A1,Wharfe,500,0")
+
+
+def test_number_that_differs_from_a_stored_one_by_a_hyphen_is_refused_by_row(run_import):
+    create_account(account_number="AB100")
+
+    with pytest.raises(ImportFileError, match="Row 2, column account_number: 'AB-100' differs"):
+        run_import("accounts", "account_number,name,credit_limit,balance", "AB-100,Hartley,1,0")

@@ -4,17 +4,19 @@ from concurrent.futures import ThreadPoolExecutor
 import sqlalchemy as sa
 
 from ferrule.accounts.link_codes import hash_link_code, normalize_code, verify_link_code
-from ferrule.accounts.models import TradeAccount
+from ferrule.accounts.models import TradeAccount, build_account_number_key
 from ferrule.database import db
 from ferrule.imports.cells.numbers import AMOUNT, NON_NEGATIVE_AMOUNT
 from ferrule.imports.cells.text import build_text_type, parse_code
-from ferrule.imports.checks import reject_respelled_codes
+from ferrule.imports.checks import reject_respelled_codes, reject_rows
 from ferrule.imports.columns import CellType, Column
 from ferrule.imports.errors import CellError
 from ferrule.imports.kind import ImportCounts, ImportKind
 from ferrule.imports.kinds.shared_columns import ACCOUNT_NUMBER
 from ferrule.imports.staging import get_columns_except
 from ferrule.imports.upsert import upsert_rows
+from ferrule.invoices.models import Invoice, InvoiceType
+from ferrule.orders.models import HOLDS_CREDIT, Order
 
 MIN_LINK_CODE_LENGTH = 4
 
@@ -28,9 +30,45 @@ def parse_link_code(text: str) -> str:
 
 def apply_accounts(staging: sa.Table) -> ImportCounts:
     reject_respelled_codes(staging.c.account_number, TradeAccount.account_number)
-    source = sa.select(*get_columns_except(staging, "link_code"))
+    reject_equivalent_numbers(staging)
     # Hashing is slow, so it ends before any account is locked against orders.
     new_hashes = hash_changed_link_codes(staging) if "link_code" in staging.c else []
+    counts = upsert_accounts(staging, new_hashes)
+    confirm_unchanged_balances(staging)
+    return counts
+
+
+def reject_equivalent_numbers(staging: sa.Table) -> None:
+    """Linking ignores spaces and hyphens, so AB-100 and AB100 cannot be two accounts."""
+    numbers = sa.union(
+        sa.select(staging.c.account_number), sa.select(TradeAccount.account_number)
+    ).subquery()
+    key = build_account_number_key(numbers.c.account_number)
+    repeated_keys = sa.select(key).group_by(key).having(sa.func.count() > 1)
+    reject_rows(
+        staging.c.account_number,
+        build_account_number_key(staging.c.account_number).in_(repeated_keys),
+        "differs from another account's number only in spaces or hyphens",
+    )
+
+
+def confirm_unchanged_balances(staging: sa.Table) -> None:
+    """Rewrite each balance that an invoiced order is waiting for, so its trigger runs."""
+    waiting_account_ids = (
+        sa.select(Order.account_id)
+        .join(Invoice)
+        .where(HOLDS_CREDIT, Invoice.type == InvoiceType.INVOICE)
+    )
+    db.session.connection().execute(
+        sa.update(TradeAccount)
+        .where(TradeAccount.account_number == staging.c.account_number)
+        .where(TradeAccount.id.in_(waiting_account_ids))
+        .values(balance=TradeAccount.balance)
+    )
+
+
+def upsert_accounts(staging: sa.Table, new_hashes: list[tuple[str, str]]) -> ImportCounts:
+    source = sa.select(*get_columns_except(staging, "link_code"))
     if not new_hashes:
         return upsert_rows(TradeAccount, source, key=["account_number"])
 
