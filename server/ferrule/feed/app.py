@@ -1,4 +1,4 @@
-"""The back office's Socket.IO feed of the orders that are waiting to be accepted.
+"""The back office's Socket.IO feed of new orders.
 
 Each client's stream reads PostgreSQL, so catching up and following live are the same loop, and
 no order can fall between the two.
@@ -12,11 +12,13 @@ from typing import Any, Literal
 
 from flask import Flask, request
 from flask_socketio import SocketIO
+from marshmallow import ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
+from ferrule.api.fields import Id
 from ferrule.config import DEFAULT_CONFIG
 from ferrule.database import init_database
-from ferrule.feed.orders import build_order_event, list_submitted_order_ids
+from ferrule.feed.orders import OrderCursor
 
 logger = logging.getLogger(__name__)
 
@@ -32,31 +34,33 @@ def create_app(config: Mapping[str, Any], async_mode: Literal["gevent", "threadi
     connected_client_ids: set[str] = set()
 
     @socketio.on("connect")
-    def accept_client(auth: object) -> bool:
+    def accept_client(auth: Any) -> bool:
         if not has_feed_token(auth, config["FEED_TOKEN"]):
             return False
+        try:
+            last_order_id = Id(allow_none=True).deserialize(auth.get("lastOrderId"))
+        except ValidationError:
+            logger.warning("Refused a client: lastOrderId must be an order's id, as a string")
+            return False
+        cursor = OrderCursor(last_order_id)
         connected_client_ids.add(get_client_id())
-        socketio.start_background_task(stream_orders, get_client_id())
+        socketio.start_background_task(stream_orders, get_client_id(), cursor)
         return True
 
     @socketio.on("disconnect")
-    def forget_client(reason: str) -> None:
+    def remove_client(reason: str) -> None:
         connected_client_ids.discard(get_client_id())
 
-    def stream_orders(client_id: str) -> None:
-        sent_order_ids: set[int] = set()
+    def stream_orders(client_id: str, cursor: OrderCursor) -> None:
         while client_id in connected_client_ids:
             # Sleeping first lets the connection's acknowledgement precede the first event.
             time.sleep(POLL_INTERVAL_SECONDS)
             try:
                 with app.app_context():
-                    order_ids = list_submitted_order_ids()
-                    for order_id in sorted(order_ids - sent_order_ids):
-                        socketio.emit("order", build_order_event(order_id), to=client_id)
-                        sent_order_ids.add(order_id)
-                    sent_order_ids &= order_ids
+                    for event in cursor.iterate_new_events():
+                        socketio.emit("order", event, to=client_id)
             except SQLAlchemyError as error:
-                logger.warning("Reading submitted orders failed: %s", error)
+                logger.warning("Reading new orders failed: %s", error)
 
     return app
 
