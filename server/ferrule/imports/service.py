@@ -37,6 +37,8 @@ def import_file(
     """
     try:
         summary = _stage_and_apply(KINDS[kind_name], path, on_progress)
+        # Deferred checks would otherwise run at commit, which a dry run never reaches.
+        db.session.execute(sa.text("SET CONSTRAINTS ALL IMMEDIATE"))
         if not is_dry_run:
             db.session.commit()
         return summary

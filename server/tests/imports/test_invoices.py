@@ -19,6 +19,7 @@ DEFAULT_CELLS = {
     "net": "100",
     "vat": "20",
 }
+CABLE_LINE = {"description": "Cable", "qty": "2", "unit_price": "50"}
 
 
 @pytest.fixture(autouse=True)
@@ -30,10 +31,10 @@ def account():
 def import_rows(run_import):
     """Each row overrides DEFAULT_CELLS. The first row decides the file's columns."""
 
-    def import_rows(*rows):
+    def import_rows(*rows, **options):
         records = [DEFAULT_CELLS | row for row in rows]
         lines = [",".join(record.values()) for record in records]
-        return run_import("invoices", ",".join(records[0]), *lines)
+        return run_import("invoices", ",".join(records[0]), *lines, **options)
 
     return import_rows
 
@@ -136,6 +137,38 @@ def test_counts_are_of_invoices(import_rows):
     counts = import_rows({"number": "A"}, {"number": "B", "vat": "5"}, {"number": "C"})
 
     assert counts == ImportCounts(added=1, changed=1, unchanged=1)
+
+
+def test_file_without_line_columns_keeps_the_stored_lines(import_rows):
+    import_rows(CABLE_LINE)
+
+    import_rows({"due_date": "31/01/2027"})
+
+    assert list_lines(InvoiceLine.name, InvoiceLine.qty) == [("Cable", 2)]
+
+
+def test_dry_run_refuses_a_net_that_contradicts_the_stored_lines(import_rows):
+    import_rows(CABLE_LINE)
+
+    with pytest.raises(ImportFileError, match="lines of invoice INV-1 do not add up"):
+        import_rows({"net": "90"}, is_dry_run=True)
+
+
+@pytest.mark.parametrize("absent_name", ["product_code", "description", "po_ref"])
+def test_file_without_an_optional_column_changes_nothing(import_rows, absent_name):
+    create_product(code="TE25")
+    cells = CABLE_LINE | {"product_code": "TE25", "po_ref": "J-104"}
+    import_rows(cells)
+
+    counts = import_rows({name: value for name, value in cells.items() if name != absent_name})
+
+    assert counts == ImportCounts(added=0, changed=0, unchanged=1)
+    assert list_lines(InvoiceLine.code, InvoiceLine.name) == [("TE25", "Cable")]
+
+
+def test_number_that_repeats_in_a_file_without_lines_is_refused(import_rows):
+    with pytest.raises(ImportFileError, match="Row 3, column number: 'INV-1' is also in row 2"):
+        import_rows({}, {})
 
 
 def test_credit_note_cannot_overwrite_an_invoice_with_its_number(import_rows):

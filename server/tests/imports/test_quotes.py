@@ -37,6 +37,14 @@ def test_quote_is_valid_to_the_end_of_its_last_uk_day(run_import):
     assert db.session.scalar(select(Quote.expires_at)).isoformat() == "2026-06-30T22:59:59+00:00"
 
 
+def test_file_without_a_title_column_keeps_the_stored_title(run_import):
+    run_import("quotes", f"{HEADER},title", f"{CABLE_ROW},Shop fit")
+
+    run_import("quotes", HEADER, CABLE_ROW, SOCKET_ROW)
+
+    assert db.session.scalar(select(Quote.title)) == "Shop fit"
+
+
 def test_reimport_replaces_the_lines(run_import):
     run_import("quotes", HEADER, CABLE_ROW, SOCKET_ROW)
 

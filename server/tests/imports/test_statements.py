@@ -8,6 +8,7 @@ from ferrule.statements.models import StatementTransaction
 from tests.factories import create_account
 
 HEADER = "account_number,period_start,period_end,opening,closing,date,type,amount"
+INVOICE_ROW = "A1,01/11/2026,30/11/2026,500,620,03/11/2026,invoice,120"
 
 
 @pytest.fixture
@@ -37,6 +38,23 @@ def test_credits_and_payments_reduce_the_balance(import_statement, credit, payme
     )
 
     assert list_amounts() == [120, -12, -500]
+
+
+def test_invoice_ref_is_stored_in_upper_case_like_its_number(run_import):
+    create_account(account_number="A1")
+
+    run_import("statements", f"{HEADER},ref", f"{INVOICE_ROW},Inv-1")
+
+    assert db.session.scalar(select(StatementTransaction.ref)) == "INV-1"
+
+
+def test_file_without_a_ref_column_keeps_the_stored_refs(run_import):
+    create_account(account_number="A1")
+    run_import("statements", f"{HEADER},ref", f"{INVOICE_ROW},INV-1")
+
+    run_import("statements", HEADER, INVOICE_ROW)
+
+    assert db.session.scalar(select(StatementTransaction.ref)) == "INV-1"
 
 
 def test_refund_stays_positive_when_the_statement_adds_up(import_statement):

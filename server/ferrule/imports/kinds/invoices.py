@@ -5,7 +5,7 @@ from ferrule.imports import documents
 from ferrule.imports.cells.dates import DATE
 from ferrule.imports.cells.numbers import AMOUNT, build_decimal_type, build_integer_type
 from ferrule.imports.cells.text import build_choice_type, build_text_type
-from ferrule.imports.checks import reject_respelled_codes, reject_rows
+from ferrule.imports.checks import reject_repeated_keys, reject_respelled_codes, reject_rows
 from ferrule.imports.columns import Column
 from ferrule.imports.documents import update_rows
 from ferrule.imports.kind import ImportCounts, ImportKind
@@ -54,19 +54,33 @@ COLUMNS = (
 )
 
 
+LINE_COLUMN_NAMES = {"product_code", "description", "qty", "unit_price"}
+# The columns of invoice_lines that each optional column of the file fills.
+STORED_LINE_COLUMNS = {"product_code": ("product_id", "code", "unit"), "description": ("name",)}
+
+
 def apply_invoices(staging: sa.Table) -> ImportCounts:
-    documents.add_absent_columns(staging, COLUMNS)
+    absent_names = documents.add_absent_columns(staging, COLUMNS)
+    includes_lines = not LINE_COLUMN_NAMES.issubset(absent_names)
+    if not includes_lines:
+        reject_repeated_keys(staging, KEY)
     documents.add_account_ids(staging)
     normalize_types(staging)
     check_headers(staging)
     check_lines(staging)
     normalize_signs(staging)
+    if "po_ref" in absent_names:
+        documents.copy_stored_values(staging, Invoice, "po_ref")
     invoices = documents.DocumentSet(
         Invoice,
         InvoiceLine.__table__.c.invoice_id,
         KEY,
         select_headers(staging),
         select_lines(staging),
+        absent_line_columns=[
+            column for name in absent_names for column in STORED_LINE_COLUMNS.get(name, ())
+        ],
+        includes_lines=includes_lines,
     )
     return invoices.save(invoices.find_changed_ids())
 

@@ -41,9 +41,11 @@ COLUMNS = (
 
 
 def apply_quotes(staging: sa.Table) -> ImportCounts:
-    documents.add_absent_columns(staging, COLUMNS)
+    absent_names = documents.add_absent_columns(staging, COLUMNS)
     documents.add_account_ids(staging)
     check_quotes(staging)
+    if "title" in absent_names:
+        documents.copy_stored_values(staging, Quote, "title")
     quotes = select_quotes(staging)
     changed_ids = quotes.find_changed_ids()
     reject_answered_quotes(staging, changed_ids)

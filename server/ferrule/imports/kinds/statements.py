@@ -39,15 +39,19 @@ COLUMNS = (
 
 
 def apply_statements(staging: sa.Table) -> ImportCounts:
-    documents.add_absent_columns(staging, COLUMNS)
+    absent_names = documents.add_absent_columns(staging, COLUMNS)
     documents.add_account_ids(staging)
     documents.update_rows(
         staging, staging.c.type == InvoiceType.CREDIT_NOTE, type=TransactionType.CREDIT
     )
+    # Imported invoice numbers are in upper case, and a ref links to the one that it equals.
+    documents.update_rows(
+        staging, staging.c.type != TransactionType.PAYMENT, ref=sa.func.upper(staging.c.ref)
+    )
     check_rows(staging)
     normalize_signs(staging)
     check_amounts(staging)
-    statements = select_statements(staging)
+    statements = select_statements(staging, absent_names)
     return statements.save(statements.find_changed_ids())
 
 
@@ -89,13 +93,18 @@ def check_amounts(staging: sa.Table) -> None:
     )
 
 
-def select_statements(staging: sa.Table) -> documents.DocumentSet:
+def select_statements(staging: sa.Table, absent_names: set[str]) -> documents.DocumentSet:
     headers = sa.select(*staging.c[*KEY, "period_start", "opening", "closing"]).distinct()
     transactions = sa.select(
         *staging.c[*KEY, "date", "ref", "type", "amount"], documents.build_line_number(staging, KEY)
     ).where(staging.c.amount.is_not(None))
     return documents.DocumentSet(
-        Statement, StatementTransaction.__table__.c.statement_id, KEY, headers, transactions
+        Statement,
+        StatementTransaction.__table__.c.statement_id,
+        KEY,
+        headers,
+        transactions,
+        absent_line_columns=absent_names,
     )
 
 
