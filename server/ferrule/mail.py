@@ -13,6 +13,7 @@ logger = logging.getLogger(__name__)
 
 # Applies to each step. The app gives up on a request after 15 seconds.
 SMTP_TIMEOUT_SECONDS = 5
+DEFAULT_PORTS = {"starttls": 587, "tls": 465, "none": 25}
 
 
 class VerifiedConnection(Connection):
@@ -37,6 +38,7 @@ class SmtpMailSender:
     def init_app(self, app: Flask) -> None:
         app.config["MAIL_USE_TLS"] = app.config["MAIL_SECURITY"] == "starttls"
         app.config["MAIL_USE_SSL"] = app.config["MAIL_SECURITY"] == "tls"
+        app.config.setdefault("MAIL_PORT", DEFAULT_PORTS[app.config["MAIL_SECURITY"]])
         self.mail = Mail(app)
 
     def send_mail(self, *, to: str, subject: str, body: str) -> None:

@@ -24,7 +24,7 @@ class ApiSettings(DatabaseSettings):
     TRUSTED_PROXY_COUNT = fields.Integer(load_default=1, validate=validate.Range(min=0))
     SIGN_IN_CODES_PER_IP_ADDRESS = fields.Integer(validate=validate.Range(min=1))
     MAIL_SERVER = fields.String(required=True)
-    MAIL_PORT = fields.Integer(load_default=587)
+    MAIL_PORT = fields.Integer()
     MAIL_SECURITY = fields.String(
         load_default="starttls", validate=validate.OneOf(["starttls", "tls", "none"])
     )

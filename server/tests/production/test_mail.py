@@ -107,3 +107,14 @@ def test_only_a_5xx_reply_refuses_a_recipient_for_good(to, expected_error):
         send_mail(server.port, to=to)
 
     assert error.type is expected_error
+
+
+@pytest.mark.parametrize(("security", "expected_port"), [("starttls", 587), ("tls", 465)])
+def test_default_port_follows_the_security_setting(security, expected_port):
+    app = Flask(__name__)
+    app.config["MAIL_SECURITY"] = security
+    sender = SmtpMailSender()
+
+    sender.init_app(app)
+
+    assert sender.mail.port == expected_port
