@@ -5,6 +5,7 @@ import AdaptersContext from '~context/AdaptersContext';
 import ColorsProvider from '~providers/ColorsProvider';
 import DialogProvider from '~providers/DialogProvider';
 import ErrorBoundary from '~providers/ErrorBoundary';
+import ModalQueueProvider from '~providers/ModalQueueProvider';
 import SessionProvider from '~providers/SessionProvider';
 import ToastProvider from '~providers/ToastProvider';
 import RootStack from '~routes/RootStack';
@@ -18,11 +19,13 @@ const App = ({adapters}) => (
         <ColorsProvider>
           <SessionProvider>
             <ErrorBoundary>
-              <DialogProvider>
-                <ToastProvider>
-                  <RootStack />
-                </ToastProvider>
-              </DialogProvider>
+              <ModalQueueProvider>
+                <DialogProvider>
+                  <ToastProvider>
+                    <RootStack />
+                  </ToastProvider>
+                </DialogProvider>
+              </ModalQueueProvider>
             </ErrorBoundary>
           </SessionProvider>
         </ColorsProvider>

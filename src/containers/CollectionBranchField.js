@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Store from 'lucide-react-native/icons/store';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import FieldMessage from '~components/Common/FieldMessage';
 import LinkRow from '~components/Common/LinkRow';
 import RowGroup from '~components/Common/RowGroup';
@@ -68,11 +68,6 @@ const CollectionBranchField = ({
     }
   };
 
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
-
   return (
     <View ref={fieldRef} collapsable={false} style={styles.field}>
       <RowGroup style={Boolean(error) && {borderColor: colors.error}}>
@@ -82,7 +77,7 @@ const CollectionBranchField = ({
           accessibilityHint="Changes the branch to collect from"
           disabled={disabled}
           chevron={disabled ? null : ChevronRight}
-          onPress={openSheet}
+          onPress={() => setIsOpen(true)}
         />
       </RowGroup>
       <FieldMessage error={error} />

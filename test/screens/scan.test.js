@@ -37,7 +37,7 @@ const openScanToNewList = async name => {
   await pressAndDismiss('Create list');
   await openTab('Scan');
   await press('Choose where scans are added');
-  await press(name, 'radio');
+  await pressAndDismiss(name, 'radio');
 };
 
 /** Holds `visibleCode` in front of the camera; null shows no code. */
@@ -216,6 +216,13 @@ describe('continuous mode', () => {
     await showCode(UNKNOWN_CODE);
     await press('Search the catalogue');
     expect(screen.getByText('To “Van”')).toBeVisible();
+  });
+
+  it('ignores the camera behind a sheet', async () => {
+    await openContinuousScan();
+    await press('Type a code');
+    await showCode(SOCKET_CODE);
+    expect(screen.queryByLabelText(/^Quantity of/)).toBeNull();
   });
 
   it('sends a guest to sign-in', async () => {

@@ -60,8 +60,8 @@ export const enterText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
 
 /** Presses `name` in a dialog or action sheet, then reports its dismissal as iOS does. */
-export const pressAndDismiss = async name => {
-  const button = (await screen.findAllByRole('button', {name})).at(-1);
+export const pressAndDismiss = async (name, role = 'button') => {
+  const button = (await screen.findAllByRole(role, {name})).at(-1);
   let modal = button;
   while (modal.type !== Modal) {
     modal = modal.parent;

@@ -1,6 +1,7 @@
 import {useImperativeHandle, useMemo, useRef} from 'react';
 import {ScrollView} from 'react-native';
 import FieldRevealContext from '~context/FieldRevealContext';
+import useKeyboardDidShow from '~hooks/useKeyboardDidShow';
 import {spacing} from '~theme/metrics';
 
 /**
@@ -56,6 +57,8 @@ const FieldScrollView = ({ref, onLayout, onScroll, ...props}) => {
       },
     };
   }, [viewport]);
+
+  useKeyboardDidShow(controller.revealFocusedField);
 
   const handleLayout = event => {
     viewport.height = event.nativeEvent.layout.height;

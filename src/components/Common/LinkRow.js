@@ -48,7 +48,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.tight,
   },
-  text: {flexGrow: 1, flexShrink: 1},
+  // No flexShrink: Yoga never wraps a row whose one flexible child has both.
+  text: {flexGrow: 1, maxWidth: '100%'},
 });
 
 export default LinkRow;

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import useColors from '~hooks/useColors';
 import useFieldReveal from '~hooks/useFieldReveal';
 import {inputStyles} from '~theme/inputStyles';
@@ -32,11 +32,6 @@ const SelectField = ({
   const selectedOption = options.find(option => option.value === value);
   const displayText = valueLabel ?? selectedOption?.label ?? 'Choose';
 
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
-
   return (
     <LabelledField
       ref={fieldRef}
@@ -46,7 +41,7 @@ const SelectField = ({
       style={style}>
       <Touchable
         aria-label={`${label}, ${displayText}`}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         style={[
           inputStyles.box,
           {

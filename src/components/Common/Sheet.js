@@ -1,5 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import {
+  Keyboard,
   KeyboardAvoidingView,
   Modal,
   Pressable,
@@ -7,8 +8,10 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import useCloseOnBlur from '~hooks/useCloseOnBlur';
 import useColors from '~hooks/useColors';
 import useModalClosed from '~hooks/useModalClosed';
+import {useModalQueue} from '~hooks/useModalQueue';
 import {radius, spacing} from '~theme/metrics';
 import FieldScrollView from './FieldScrollView';
 import IconButton from './IconButton';
@@ -18,8 +21,8 @@ import Text from './Text';
  * A bottom sheet that closes on the scrim, Close and Android's back button.
  * `header` and `footer` stay in view while the children scroll.
  *
- * iOS presents one modal at a time, so a sheet must not open another sheet or
- * a dialog as it closes: change its content, or act in `onClosed`.
+ * Sheets and dialogs show one at a time, in the order that they open. Open the
+ * share sheet in `onClosed`, since iOS cannot present it during the fade.
  */
 const Sheet = ({
   isOpen,
@@ -32,17 +35,30 @@ const Sheet = ({
 }) => {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  useModalClosed(isOpen, onClosed);
+  const {isVisible, dequeueModal} = useModalQueue(isOpen);
+
+  const handleDismiss = () => {
+    dequeueModal();
+    onClosed?.();
+  };
+
+  // A tap outside is also how people hide the keyboard, and must lose no text.
+  const handleScrimPress = () =>
+    Keyboard.isVisible() ? Keyboard.dismiss() : onClose();
+
+  useModalClosed(isOpen, handleDismiss);
+  useCloseOnBlur(isOpen, onClose);
+
   return (
     <Modal
-      visible={isOpen}
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
       onRequestClose={onClose}
-      onDismiss={onClosed}>
+      onDismiss={handleDismiss}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -50,10 +66,12 @@ const Sheet = ({
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleScrimPress}
           style={[styles.fill, {minHeight: insets.top + spacing.section}]}
         />
         <View
+          // A flattened view has no children to receive the escape gesture from.
+          collapsable={false}
           onAccessibilityEscape={onClose}
           style={[
             styles.sheet,

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import Icon from '~components/Common/Icon';
 import Text from '~components/Common/Text';
 import Touchable from '~components/Common/Touchable';
@@ -7,6 +7,10 @@ import {spacing} from '~theme/metrics';
 
 // "Catalogue" fits a fifth of a 320-point screen up to this scale.
 const MAX_LABEL_FONT_SCALE = 1.1;
+
+// React Native gives the roles tablist and tab no VoiceOver trait.
+const TAB_BAR_ROLE_PROPS =
+  Platform.OS === 'ios' ? {accessibilityRole: 'tabbar'} : {role: 'tablist'};
 
 /** Takes React Navigation's tab bar props. Each tab has `title` and `icon` options. */
 const TabBar = ({state, descriptors, navigation, insets}) => {
@@ -24,7 +28,8 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
 
   return (
     <View
-      role="tablist"
+      {...TAB_BAR_ROLE_PROPS}
+      collapsable={false}
       style={[
         styles.bar,
         {

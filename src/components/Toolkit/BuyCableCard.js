@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import PackageSearch from 'lucide-react-native/icons/package-search';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
@@ -64,11 +64,6 @@ const Offers = ({offers, params, branchName, onAddToOrder, onAddToList}) => {
   const contentStyle = useContentStyle();
   const [cheapest] = offers;
 
-  const openSheet = () => {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  };
-
   // Both actions can present a modal, so they wait for the sheet to close.
   const deferUntilClosed = action => offer => {
     pendingActionRef.current = () => action(offer.lines);
@@ -82,7 +77,7 @@ const Offers = ({offers, params, branchName, onAddToOrder, onAddToList}) => {
 
   return (
     <>
-      <Touchable onPress={openSheet} style={contentStyle}>
+      <Touchable onPress={() => setIsOpen(true)} style={contentStyle}>
         <ProductImage
           url={cheapest.lines[0].product.imageUrl}
           size={sizes.touchTarget}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import ListTree from 'lucide-react-native/icons/list-tree';
 import {useState} from 'react';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import CategoryTree from '~components/Catalogue/CategoryTree';
 import Chip from '~components/Common/Chip';
 import ChipBar from '~components/Common/ChipBar';
@@ -39,11 +39,6 @@ const CatalogueFilters = ({categoryId, isBoughtBefore, onChange}) => {
     </View>
   );
 
-  const openTree = () => {
-    Keyboard.dismiss();
-    setIsTreeOpen(true);
-  };
-
   return (
     <>
       <View style={styles.row}>
@@ -51,7 +46,7 @@ const CatalogueFilters = ({categoryId, isBoughtBefore, onChange}) => {
           label="Categories"
           icon={ListTree}
           variant="outline"
-          onPress={openTree}
+          onPress={() => setIsTreeOpen(true)}
         />
         {/* The key has every chip measured again on a new level. */}
         <ChipBar

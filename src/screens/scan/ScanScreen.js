@@ -88,7 +88,6 @@ const ScanScreen = ({navigation}) => {
         key={user?.accountId}
         isContinuous={isContinuous}
         listId={list?.id ?? null}
-        isPaused={isSheetOpen}
         headerProps={{
           title: 'Scan',
           actions: <CartButton />,

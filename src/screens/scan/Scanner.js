@@ -15,20 +15,21 @@ import useCamera from '~hooks/useCamera';
 import useCodeLookup from '~hooks/useCodeLookup';
 import useContinuousScan from '~hooks/useContinuousScan';
 import useFrameReader from '~hooks/useFrameReader';
+import {useIsModalOpen} from '~hooks/useModalQueue';
 import {spacing} from '~theme/metrics';
 import ScannerHeader from './ScannerHeader';
 import ScanResult from './ScanResult';
 
 /**
  * A scan opens its product or, if `isContinuous`, adds it to the list `listId`
- * (null is the current order). `isPaused` ignores the camera while the parent
- * shows a sheet. `onSearch(text)` follows "Product not found".
+ * (null is the current order). `onSearch(text)` follows "Product not found".
  */
-const Scanner = ({isContinuous, listId, isPaused, headerProps, onSearch}) => {
+const Scanner = ({isContinuous, listId, headerProps, onSearch}) => {
   const navigation = useNavigation();
   const {ScannerView} = useAdapters().camera;
   const bottomInset = useBottomInset();
   const camera = useCamera();
+  const isModalOpen = useIsModalOpen();
   const continuousScan = useContinuousScan(listId);
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [isTyping, setIsTyping] = useState(false);
@@ -50,7 +51,7 @@ const Scanner = ({isContinuous, listId, isPaused, headerProps, onSearch}) => {
   const isLookingUp = lookup?.status === 'pending';
   const isChoosing = lookup?.status === 'found';
   const {readFrame, allowRepeat} = useFrameReader(
-    camera.isVisible && !(isPaused || isTyping || isLookingUp || isChoosing),
+    camera.isVisible && !(isModalOpen || isLookingUp || isChoosing),
     lookUpCode,
   );
 

@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import Button from '~components/Common/Button';
 import TextField from '~components/Common/TextField';
 import SignInStepLayout from '~containers/layouts/SignInStepLayout';
@@ -13,6 +14,8 @@ const EmailScreen = ({navigation}) => {
     schema: emailFormSchema,
     initialValues: {email: expiredEmail ?? ''},
     onSubmit: async ({email}) => {
+      // The next screen avoids only a keyboard that opens after it mounts.
+      Keyboard.dismiss();
       await requestCode(email);
       navigation.navigate('Code', {email});
     },

@@ -1,0 +1,5 @@
+import {createContext} from 'react';
+
+const ModalQueueContext = createContext(null);
+
+export default ModalQueueContext;
