@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {spacing} from '~theme/metrics';
+import useKeyboardDidShow from './useKeyboardDidShow';
 
 const createFieldReveal = () => {
   const listRef = {current: null};
@@ -24,6 +25,7 @@ const createFieldReveal = () => {
 
   return {
     controller: {
+      revealFocusedField,
       trackFocusedField: fieldRef => {
         focusedFieldRef = fieldRef;
         revealFocusedField();
@@ -53,6 +55,10 @@ const createFieldReveal = () => {
  * that list cannot take FieldScrollView. `controller` is the value for
  * FieldRevealContext, and `listProps` go to the list.
  */
-const useListFieldReveal = () => useState(createFieldReveal)[0];
+const useListFieldReveal = () => {
+  const [fieldReveal] = useState(createFieldReveal);
+  useKeyboardDidShow(fieldReveal.controller.revealFocusedField);
+  return fieldReveal;
+};
 
 export default useListFieldReveal;

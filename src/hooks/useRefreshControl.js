@@ -4,7 +4,7 @@ import useColors from './useColors';
 import useIsOnline from './useIsOnline';
 
 /** Returns the pull-to-refresh element of `query`; background refetches are silent. */
-const useRefreshControl = query => {
+const useRefreshControl = (query, {isEnabled = true} = {}) => {
   const colors = useColors();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -18,6 +18,7 @@ const useRefreshControl = query => {
   return (
     query && (
       <RefreshControl
+        enabled={isEnabled}
         refreshing={isRefreshing && isOnline}
         onRefresh={handleRefresh}
         colors={[colors.primary]}

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
 import {getDataKey} from '~utils/storageKeys';
 import {buildProduct, buildUser} from '../support/fixtures';
 import {
@@ -112,6 +113,14 @@ describe('a list', () => {
     await press('Undo');
 
     expect(getLineNames()).toEqual(['Double socket', 'Cable']);
+  });
+
+  it('disables pull to refresh during a drag', async () => {
+    await openList();
+    fireEvent(screen.getByRole('button', {name: 'Move Cable'}), 'longPress');
+
+    const list = screen.UNSAFE_getByType(DraggableFlatList);
+    expect(list.props.refreshControl.props.enabled).toBe(false);
   });
 
   it('reorders a line without dragging', async () => {

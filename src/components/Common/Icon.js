@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import useColors from '~hooks/useColors';
 import {sizes} from '~theme/metrics';
@@ -12,4 +13,4 @@ const Icon = ({glyph: Glyph, color = 'text', size = sizes.icon, ...props}) => {
   );
 };
 
-export default Icon;
+export default memo(Icon);

@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     rowGap: spacing.tight,
   },
-  // No flexShrink: Yoga never wraps a row whose one flexible child has both.
+  // No flexShrink: Yoga never wraps a row whose only flexible child also shrinks.
   text: {flexGrow: 1, maxWidth: '100%'},
 });
 

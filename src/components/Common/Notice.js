@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: spacing.gap,
   },
-  message: {flex: 1, paddingVertical: 10},
+  message: {flex: 1, minWidth: 0, paddingVertical: 10},
   action: {justifyContent: 'center', maxWidth: '40%'},
 });
 

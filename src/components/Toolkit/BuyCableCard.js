@@ -136,12 +136,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gap,
     paddingVertical: spacing.small,
   },
+  // No flexShrink, or Yoga would ignore flexBasis and never wrap the button.
   content: {
     alignItems: 'center',
     flexDirection: 'row',
     flexGrow: 1,
-    flexShrink: 1,
     gap: spacing.gap,
+    maxWidth: '100%',
   },
   text: {flex: 1},
 });

@@ -16,7 +16,7 @@ const QueryBoundary = ({query, skeleton = <Skeleton />, children}) => {
       <EmptyView
         icon={CloudOff}
         title="You're offline"
-        message="This isn't saved on your phone yet. It will load when your signal is back."
+        message="This isn't saved on this phone yet. It will load when your signal is back."
       />
     );
   }

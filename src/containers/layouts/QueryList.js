@@ -50,7 +50,8 @@ const QueryList = ({query, items, header, empty, skeleton, ...props}) => {
             contentContainerStyle={styles.content}
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
-            initialNumToRender={7}
+            initialNumToRender={6}
+            maxToRenderPerBatch={4}
             windowSize={7}
             onEndReached={loadNextPage}
             onEndReachedThreshold={1}

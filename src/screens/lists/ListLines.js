@@ -22,7 +22,9 @@ const ListLines = ({listId, productIds, header}) => {
   const navigation = useNavigation();
   const {moveLine} = useListActions();
   const {refetch} = useListSyncQuery();
-  const refreshControl = useRefreshControl({refetch});
+  const [isDragging, setIsDragging] = useState(false);
+  // On Android, pull to refresh would intercept a downward drag at the top.
+  const refreshControl = useRefreshControl({refetch}, {isEnabled: !isDragging});
   const {controller, listProps} = useListFieldReveal();
   const [moveSheet, setMoveSheet] = useState({isOpen: false});
 
@@ -52,6 +54,7 @@ const ListLines = ({listId, productIds, header}) => {
   );
 
   const handleDragEnd = ({from, to}) => {
+    setIsDragging(false);
     if (from !== to) {
       moveLine(listId, productIds[from], to);
     }
@@ -64,13 +67,15 @@ const ListLines = ({listId, productIds, header}) => {
         data={productIds}
         keyExtractor={getKey}
         renderItem={renderItem}
+        onDragBegin={() => setIsDragging(true)}
         onDragEnd={handleDragEnd}
         activationDistance={DRAG_ACTIVATION_DISTANCE}
         containerStyle={styles.fill}
         style={styles.fill}
         contentContainerStyle={styles.content}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={6}
+        initialNumToRender={4}
+        maxToRenderPerBatch={2}
         windowSize={5}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
