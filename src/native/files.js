@@ -1,3 +1,4 @@
+/* global btoa */
 import BlobUtil from 'react-native-blob-util';
 import RNFS from 'react-native-fs';
 
@@ -11,9 +12,12 @@ const getContentType = (headers = {}) =>
     ([name]) => name.toLowerCase() === 'content-type',
   )?.[1] ?? null;
 
+// The library's own encoder is JavaScript, and blocks for seconds on a catalogue.
+const encodeUtf8AsBase64 = text => btoa(unescape(encodeURIComponent(text)));
+
 const writeTextFile = async ({fileName, text}) => {
   const path = getCachePath(fileName);
-  await RNFS.writeFile(path, text, 'utf8');
+  await RNFS.writeFile(path, encodeUtf8AsBase64(text), 'base64');
   return path;
 };
 

@@ -47,12 +47,13 @@ afterEach(() => jest.useRealTimers());
 
 describe('writeTextFile', () => {
   it('writes UTF-8 to the cache directory', async () => {
-    await files.writeTextFile({fileName: 'list.csv', text: '2.5 mm²'});
+    const text = '\uFEFF2.5 mm², 100% 🔌';
+    await files.writeTextFile({fileName: 'list.csv', text});
 
     expect(RNFS.writeFile).toHaveBeenCalledWith(
       '/cache/list.csv',
-      '2.5 mm²',
-      'utf8',
+      Buffer.from(text, 'utf8').toString('base64'),
+      'base64',
     );
   });
 
