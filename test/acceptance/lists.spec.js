@@ -75,7 +75,6 @@ test('acceptance check 8: a list becomes a submitted order', async ({app}) => {
   const {session} = await launchList(app, {'SK2G-DP': 10, 'TE25-100': 1});
 
   await app.tap('Add all to order');
-  await app.tap('Current order, 2 lines');
   await app.getButton(/Leeds Central/).waitFor();
   await app.getField('Your PO reference').fill('J-104');
   await app.tap('Submit order');

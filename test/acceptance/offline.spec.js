@@ -162,7 +162,6 @@ test('an order prepared offline is not sent when the signal returns', async ({
   await relaunchDaysLater(app, page);
   await openList(app, /Van stock/);
   await app.tap('Add all to order');
-  await app.tap('Current order, 2 lines');
   await expect(app.getButton('Submit order')).toBeDisabled();
   await expect(app.getText("You're offline", {exact: true})).toBeVisible();
 

@@ -29,8 +29,11 @@ const ListScreen = ({navigation, route}) => {
 
   const addAllToOrder = () => {
     const {productLines, missingCount} = getProductLines(listId);
-    if (productLines.length > 0) {
-      addToOrder(productLines);
+    if (
+      productLines.length > 0 &&
+      addToOrder(productLines, {hasToast: false}).length > 0
+    ) {
+      navigation.navigate('Cart');
     }
     if (missingCount > 0) {
       showMessage({
