@@ -84,6 +84,16 @@ describe('sign-in', () => {
     expect(await screen.findByText('That code is not right')).toBeOnTheScreen();
   });
 
+  it('clears a wrong code for the next attempt', async () => {
+    server
+      .onPost('/auth/session')
+      .reply(422, buildFieldError('code', 'That code is not right'));
+    await submitCode();
+    await screen.findByText('That code is not right');
+
+    expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
+  });
+
   it('lands on Account after the first link', async () => {
     const user = buildUser({accountId: null, linkedAt: null});
     server.onPost('/auth/session').reply(200, {token: 'new-token', user});

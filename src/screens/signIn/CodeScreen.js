@@ -15,16 +15,26 @@ const CodeScreen = ({route}) => {
   const [code, setCode] = useState('');
   const [error, setError] = useState(null);
 
+  const clearCode = () => {
+    inputRef.current?.clear();
+    setCode('');
+  };
+
   const verification = useMutation({
     mutationFn: enteredCode => verifyCode({email, code: enteredCode}),
-    onError: setError,
+    onError: failure => {
+      setError(failure);
+      // Full cells take no more digits. After any other failure the code is still good.
+      if (failure.fields?.code) {
+        clearCode();
+      }
+    },
   });
 
   const resend = useMutation({
     mutationFn: () => requestCode(email),
     onSuccess: () => {
-      inputRef.current?.clear();
-      setCode('');
+      clearCode();
       setError(null);
       showToast({message: "We've sent a new code"});
     },

@@ -38,20 +38,20 @@ const WelcomeScreen = ({navigation}) => {
         <Text variant="tabTitle" color="onHeader" style={styles.tagline}>
           {'Your trade counter,\non site.'}
         </Text>
-        {BENEFITS.map(({icon, label}) => (
-          <View key={label} style={styles.benefit}>
-            <Icon glyph={icon} color="accent" />
-            <Text color="onHeader" style={styles.benefitLabel}>
-              {label}
-            </Text>
-          </View>
-        ))}
-        {expiredEmail && (
+        {expiredEmail ? (
           <Notice
             tone="warning"
             message="You've been signed out. Sign in again to carry on with your order and lists."
-            style={styles.notice}
           />
+        ) : (
+          BENEFITS.map(({icon, label}) => (
+            <View key={label} style={styles.benefit}>
+              <Icon glyph={icon} color="accent" />
+              <Text color="onHeader" style={styles.benefitLabel}>
+                {label}
+              </Text>
+            </View>
+          ))
         )}
       </ScrollContent>
       <View style={styles.action}>
@@ -70,7 +70,6 @@ const styles = StyleSheet.create({
   tagline: {marginVertical: spacing.gap},
   benefit: {alignItems: 'center', flexDirection: 'row', gap: spacing.gap},
   benefitLabel: {flex: 1},
-  notice: {marginTop: spacing.gap},
   action: {gap: spacing.gap, padding: spacing.gutter},
 });
 
