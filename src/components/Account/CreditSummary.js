@@ -55,11 +55,16 @@ const CreditSummary = ({account}) => {
         </Caption>
         <Caption>{formatMoney(account.creditLimit)} credit limit</Caption>
       </SplitRow>
-      {compareAmounts(account.heldByOrders, 0) > 0 && (
-        <Caption>
-          {formatMoney(account.heldByOrders)} held by open orders
-        </Caption>
-      )}
+      <SplitRow style={styles.row}>
+        {compareAmounts(account.heldByOrders, 0) > 0 && (
+          <Caption>
+            {formatMoney(account.heldByOrders)} held by open orders
+          </Caption>
+        )}
+        {compareAmounts(account.overdue, 0) <= 0 && (
+          <Caption>Nothing overdue</Caption>
+        )}
+      </SplitRow>
     </View>
   );
 };
@@ -67,6 +72,7 @@ const CreditSummary = ({account}) => {
 const styles = StyleSheet.create({
   summary: {gap: 2},
   track: {borderRadius: radius.pill, height: 8},
+  row: {rowGap: 2},
   figures: {marginTop: spacing.tight, rowGap: 2},
 });
 

@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import ProductFacts from '~components/Catalogue/ProductFacts';
 import ProductGallery from '~components/Catalogue/ProductGallery';
 import ProductHeadline from '~components/Catalogue/ProductHeadline';
+import Card from '~components/Common/Card';
 import Notice from '~components/Common/Notice';
 import {SkeletonBlock} from '~components/Common/Skeleton';
 import QueryBoundary from '~containers/layouts/QueryBoundary';
@@ -21,11 +22,15 @@ const ProductSkeleton = () => (
     role="progressbar"
     aria-label="Loading"
     style={styles.skeleton}>
-    <SkeletonBlock height={190} />
-    <SkeletonBlock width="40%" />
-    <SkeletonBlock width="85%" height={22} />
-    <SkeletonBlock width="30%" height={30} />
-    <SkeletonBlock height={140} />
+    <Card>
+      <SkeletonBlock height={190} />
+      <SkeletonBlock width="40%" />
+      <SkeletonBlock width="85%" height={22} />
+      <SkeletonBlock width="30%" height={30} />
+    </Card>
+    <Card>
+      <SkeletonBlock height={110} />
+    </Card>
   </View>
 );
 

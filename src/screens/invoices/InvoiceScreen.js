@@ -25,7 +25,7 @@ const InvoiceDetails = ({invoice}) => {
         {!isCreditNote(invoice) && (
           <ValueRow label="Due" value={formatDate(invoice.dueDate)} />
         )}
-        {Boolean(poRef) && <ValueRow label="Your PO" value={poRef} />}
+        {Boolean(poRef) && <ValueRow label="PO reference" value={poRef} />}
         {orderId && (
           <LinkRow
             icon={Package}

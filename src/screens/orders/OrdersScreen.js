@@ -1,11 +1,9 @@
 import Package from 'lucide-react-native/icons/package';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useCallback, useState} from 'react';
-import {StyleSheet, View} from 'react-native';
-import Chip from '~components/Common/Chip';
-import ChipBar from '~components/Common/ChipBar';
 import EmptyView from '~components/Common/EmptyView';
 import SearchField from '~components/Common/SearchField';
+import StatusFilter from '~components/Common/StatusFilter';
 import OrderCard from '~components/Order/OrderCard';
 import AccessGate from '~containers/layouts/AccessGate';
 import QueryList from '~containers/layouts/QueryList';
@@ -14,7 +12,6 @@ import ScreenLayout from '~containers/layouts/ScreenLayout';
 import {describeOrderStatus, ORDER_STATUSES} from '~domain/orderStatus';
 import useDebouncedValue from '~hooks/useDebouncedValue';
 import {useOrders} from '~hooks/useOrders';
-import {spacing} from '~theme/metrics';
 
 const SEARCH_DEBOUNCE_MS = 250;
 
@@ -66,18 +63,12 @@ const OrdersScreen = ({navigation}) => {
         </ScreenHeader>
       }>
       <AccessGate purpose="see your orders">
-        <View style={styles.filters}>
-          <ChipBar>
-            {[null, ...ORDER_STATUSES].map(value => (
-              <Chip
-                key={value}
-                label={value ? describeOrderStatus(value).label : 'All'}
-                isSelected={value === status}
-                onPress={() => setStatus(value)}
-              />
-            ))}
-          </ChipBar>
-        </View>
+        <StatusFilter
+          statuses={ORDER_STATUSES}
+          describeStatus={describeOrderStatus}
+          value={status}
+          onChange={setStatus}
+        />
         <QueryList
           query={query}
           items={items}
@@ -88,9 +79,5 @@ const OrdersScreen = ({navigation}) => {
     </ScreenLayout>
   );
 };
-
-const styles = StyleSheet.create({
-  filters: {paddingHorizontal: spacing.gutter, paddingTop: spacing.gap},
-});
 
 export default OrdersScreen;
