@@ -1,5 +1,5 @@
 import axios from 'axios';
-import {AppRegistry} from 'react-native';
+import {AppRegistry, Dimensions} from 'react-native';
 import App from '../../src/App';
 import createStandIns from './createStandIns';
 
@@ -28,6 +28,11 @@ device.subscribe(() =>
 
 window.addEventListener('online', () => device.setState({isOnline: true}));
 window.addEventListener('offline', () => device.setState({isOnline: false}));
+
+// A browser always reports a fontScale of 1. This listener runs before the app's.
+Dimensions.addEventListener('change', dimensions => {
+  dimensions.window.fontScale = device.getState().fontScale;
+});
 
 // With no signal a request fails, as it does on a phone.
 const sendRequest = axios.getAdapter('xhr');

@@ -5,12 +5,19 @@ const FRAME_INTERVAL_MS = 80;
 
 /** Creates a camera that reports the device's `visibleCode` in each frame. */
 const createCamera = device => {
-  const ScannerView = ({isActive, isTorchOn, onFrame, style}) => {
-    const {visibleCode} = useSyncExternalStore(
+  const ScannerView = ({isActive, isTorchOn, onFrame, onError, style}) => {
+    const {visibleCode, isCameraBusy} = useSyncExternalStore(
       device.subscribe,
       device.getState,
     );
     const emitFrame = useEffectEvent(() => onFrame([visibleCode]));
+    const emitError = useEffectEvent(() => onError(new Error('Camera in use')));
+
+    useEffect(() => {
+      if (isCameraBusy) {
+        emitError();
+      }
+    }, [isCameraBusy]);
 
     useEffect(() => {
       if (!isActive || !visibleCode) {

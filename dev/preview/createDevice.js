@@ -3,6 +3,7 @@ const DEFAULT_STATE = {
   isOnline: true,
   // granted, undetermined or denied
   cameraPermission: 'undetermined',
+  isCameraBusy: false,
   // granted, undetermined, denied, unavailable or timeout
   locationPermission: 'undetermined',
   // The simulated answer to a permission prompt.
@@ -10,6 +11,8 @@ const DEFAULT_STATE = {
   position: {lat: 53.8008, lng: -1.5491},
   // The barcode in front of the camera, or null.
   visibleCode: null,
+  // The text size that layouts are told about after the next resize.
+  fontScale: 1,
 };
 
 /** Creates the state of a simulated phone, which its stand-in adapters read. */

@@ -43,6 +43,9 @@ test('quotations', async ({app, page}) => {
   await captureScreen(page, 'quote-accept');
   await app.setDevice({isOnline: false});
   await captureScreen(page, 'quote-accept-offline');
+  await app.tap(/^Back$/);
+  await app.tap(/^Back$/);
+  await captureScreen(page, 'quotes-offline');
 });
 
 test('refused acceptances of a seven-figure quote', async ({app, page}) => {
@@ -77,7 +80,11 @@ test('invoices', async ({app, page}) => {
   await app.getButton(/^INV-/).first().click();
   await app.getText('Total, inc VAT').waitFor();
   await captureScreen(page, 'invoice');
+  await app.setDevice({isOnline: false});
+  await captureScreen(page, 'invoice-offline');
   await app.tap(/^Back$/);
+  await captureScreen(page, 'invoices-offline');
+  await app.setDevice({isOnline: true});
   await page.getByRole('searchbox').fill('CN-');
   await app.getButton(/^INV-/).first().waitFor({state: 'detached'});
   await app.tap('CN-3021');

@@ -1,5 +1,5 @@
 import {createAccount, createSession} from '../support/browser/apiDriver';
-import {expect, test} from '../support/browser/appDriver';
+import {DEMO_ACCOUNT, expect, test} from '../support/browser/appDriver';
 import captureLoadingStates from '../support/browser/captureLoadingStates';
 import captureScreen from '../support/browser/captureScreen';
 
@@ -54,6 +54,20 @@ test('branches while loading', ({app, page}) =>
     urlPattern: '**/stores',
     open: device => openBranches(app, device),
   }));
+
+test('the closed-down branch of an old order', async ({app, page}) => {
+  await page.route('**/stores', route => route.fulfill({json: {items: []}}));
+  await app.launch({session: await createSession(DEMO_ACCOUNT)});
+  await app.openTab('Account');
+  await app.tap(/^Orders/);
+  await app.tap(/^Order \d+ Ready/);
+  await app.tap(/Hours, phone and directions/);
+  await expect(app.getText('no longer listed')).toBeVisible();
+  await captureScreen(page, 'branch-unlisted');
+
+  await app.tap('Find another branch');
+  await captureScreen(page, 'branches-empty');
+});
 
 test('collection picker with 400 branches', async ({app, page}) => {
   await page.route('**/stores', async route => {

@@ -72,12 +72,19 @@ test('account and orders', async ({app, page}) => {
   await app.getButton(/^Order \d+ Ready/).waitFor();
   await captureScreen(page, 'orders');
 
+  await page.getByRole('searchbox').fill('absent');
+  await app.getText('No orders match').waitFor();
+  await captureScreen(page, 'orders-no-match');
+  await app.tap('Show all orders');
+
   await app.tap(/^Order \d+ Ready/);
   await app.getButton('Reorder').waitFor();
   await captureScreen(page, 'order');
 
   await app.setDevice({isOnline: false});
   await captureScreen(page, 'order-offline');
+  await app.tap(/^Back$/);
+  await captureScreen(page, 'orders-offline');
   await app.openTab('Account');
   await captureScreen(page, 'account-offline');
 

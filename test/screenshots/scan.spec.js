@@ -1,6 +1,7 @@
 import {createAccount, createSession} from '../support/browser/apiDriver';
 import {expect, test} from '../support/browser/appDriver';
 import captureScreen from '../support/browser/captureScreen';
+import {createList, openList, sendEdits} from '../support/browser/listDriver';
 
 const SHARED_BARCODE = '9520000000103';
 const UNKNOWN_BARCODE = '5012345678900';
@@ -19,6 +20,12 @@ test('look up', async ({app, page}) => {
   await expect(app.getText('Product not found')).toBeVisible();
   await app.setDevice({visibleCode: null});
   await captureScreen(page, 'scan-not-found');
+
+  await page.route('**/barcode/FAULT', route => route.fulfill({status: 500}));
+  await app.setDevice({visibleCode: 'FAULT'});
+  await expect(app.getText("Couldn't look this up")).toBeVisible();
+  await app.setDevice({visibleCode: null});
+  await captureScreen(page, 'scan-error');
 
   await app.setDevice({visibleCode: SHARED_BARCODE});
   await expect(app.getText('Which product is it?')).toBeVisible();
@@ -44,6 +51,10 @@ test('without the camera', async ({app, page}) => {
   await openScan(app, {device: {cameraPermission: 'denied'}});
   await expect(app.getButton('Open settings')).toBeVisible();
   await captureScreen(page, 'scan-denied');
+
+  await openScan(app, {device: {isCameraBusy: true}});
+  await expect(app.getText("Couldn't start the camera")).toBeVisible();
+  await captureScreen(page, 'scan-camera-failure');
 });
 
 test('continuous', async ({app, page}) => {
@@ -71,4 +82,16 @@ test('continuous', async ({app, page}) => {
 
   await app.choose(/^Van stock/);
   await captureScreen(page, 'scan-continuous-list');
+});
+
+test('scanning to a list that another phone deletes', async ({app, page}) => {
+  const session = await createSession(await createAccount());
+  const {listId} = await createList(session, 'Van stock');
+  await app.launch({session});
+  await openList(app, /Van stock/);
+  await app.tap('Scan items');
+  await sendEdits(session, {type: 'deleteList', listId});
+  await app.setDevice({visibleCode: 'TE25-100'});
+  await expect(app.getText("This list isn't here")).toBeVisible();
+  await captureScreen(page, 'scan-to-list-deleted');
 });

@@ -48,6 +48,12 @@ const scaleText = fontScale => {
   document.head.append(style);
 };
 
+/** Runs in the page. Updates the layouts that read useWindowDimensions. */
+const reportFontScale = fontScale => {
+  window.device.setState({fontScale});
+  window.visualViewport.dispatchEvent(new Event('resize'));
+};
+
 /** Runs in the page. Returns the names of visible controls under `minSize`. */
 const findSmallTargets = minSize =>
   [
@@ -69,6 +75,7 @@ const applyVariant = async (page, devTools, variant) => {
     insets: {top, bottom},
   });
   await page.setViewportSize({width, height});
+  await page.evaluate(reportFontScale, fontScale ?? 1);
   await page.emulateMedia({colorScheme});
   await page.waitForTimeout(SETTLE_MS);
   if (fontScale) {
