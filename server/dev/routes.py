@@ -10,6 +10,8 @@ from typing import Any
 from flask import Blueprint, Response, current_app, request, send_from_directory
 from sqlalchemy import select
 
+from dev.demo import DEMO_DIRECTORY
+from dev.demo.orders import VAT_RATE
 from ferrule.accounts.link_codes import generate_link_code, hash_link_code
 from ferrule.accounts.models import TradeAccount
 from ferrule.database import db
@@ -18,8 +20,7 @@ from ferrule.imports.service import import_file
 from ferrule.money import round_to_pence
 from ferrule.orders.models import Fulfilment, Order, OrderStatus
 
-IMAGE_DIRECTORY = Path(__file__).parents[2] / "dev" / "demo" / "images"
-VAT_RATE = Decimal("0.2")
+IMAGE_DIRECTORY = DEMO_DIRECTORY / "images"
 NEXT_STATUSES: dict[str, OrderStatus] = {
     OrderStatus.SUBMITTED: OrderStatus.ACCEPTED,
     OrderStatus.ACCEPTED: OrderStatus.PICKING,

@@ -17,6 +17,7 @@ from sqlalchemy import (
     MetaData,
     Numeric,
     Row,
+    Select,
     Text,
     func,
     make_url,
@@ -33,6 +34,7 @@ NAMING_CONVENTION = {
 }
 
 AnyRow = Row[*tuple[Any, ...]]
+AnySelect = Select[*tuple[Any, ...]]
 
 PrimaryKey = Annotated[int, mapped_column(BigInteger, Identity(), primary_key=True)]
 BigId = Annotated[int, mapped_column(BigInteger)]

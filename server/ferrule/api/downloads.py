@@ -12,6 +12,4 @@ def build_download_response(
 ) -> Response:
     response = Response(content, mimetype=mime_type)
     response.headers.set("Content-Disposition", "attachment", filename=file_name)
-    # The file belongs to one account, and the back office may correct it.
-    response.cache_control.no_store = True
     return response

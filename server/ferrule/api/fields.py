@@ -3,6 +3,7 @@
 import re
 from datetime import UTC, datetime
 from decimal import Decimal
+from enum import StrEnum
 from typing import Any, TypeVar
 
 from marshmallow import ValidationError, fields, validate
@@ -14,6 +15,10 @@ ID_PATTERN = "[0-9]{1,18}"
 MAX_QUANTITY = 9999
 
 Number = TypeVar("Number", int, Decimal)
+
+
+def build_enum_validator(enum_class: type[StrEnum]) -> validate.OneOf:
+    return validate.OneOf([member.value for member in enum_class])
 
 
 class NumberString(fields.Field[Number]):
@@ -91,6 +96,13 @@ class Text(fields.String):
             raise ValidationError("Contains a character that can't be saved")
         # marshmallow runs every validator, so a pattern would otherwise scan an oversized value.
         return self.validate_length(text.strip())
+
+
+class ClientId(Text):
+    """An id that the app generates, so that a repeated request is recognised."""
+
+    def __init__(self, **kwargs: Any) -> None:
+        super().__init__(max_length=64, validate=validate.Regexp("^[A-Za-z0-9_-]{8,64}$"), **kwargs)
 
 
 class BoundedList(fields.List[Any]):

@@ -47,7 +47,7 @@ def unlink_user(account_number: str, email: str) -> None:
 
 @back_office_commands.command("grant")
 @click.argument("role_name")
-def grant(role_name: str) -> None:
+def grant_role_privileges(role_name: str) -> None:
     """Give a PostgreSQL role the back office's privileges."""
     if not role_exists(role_name):
         raise click.ClickException(f"Role {role_name} does not exist. Run CREATE ROLE first.")

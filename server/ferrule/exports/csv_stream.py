@@ -9,16 +9,15 @@ from decimal import Decimal
 from itertools import chain
 from typing import Any
 
-from sqlalchemy import Engine, Select, func
+from sqlalchemy import Engine, func
 
-from ferrule.database import AnyRow, db
+from ferrule.database import AnyRow, AnySelect, db
 
 BATCH_ROW_COUNT = 2_000
 # Spreadsheets skip leading white space, and Excel also accepts the full-width signs.
 FORMULA_PREFIX = re.compile(r"\s*[=+\-@\uff1d\uff0b\uff0d\uff20]")
 
 Cell = str | Decimal | int
-AnySelect = Select[*tuple[Any, ...]]
 
 
 @dataclass(frozen=True)

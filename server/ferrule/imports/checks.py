@@ -6,9 +6,9 @@ from typing import Any
 import sqlalchemy as sa
 from sqlalchemy.orm import QueryableAttribute
 
-from ferrule.database import db
+from ferrule.database import AnySelect, db
 from ferrule.imports.errors import MAX_REPORTED_ERRORS, InvalidRowsError, RowError, quote_value
-from ferrule.imports.staging import AnySelect, get_present_columns
+from ferrule.imports.staging import get_present_columns
 
 
 def reject_rows(column: sa.Column[Any], condition: sa.ColumnElement[bool], message: str) -> None:

@@ -7,12 +7,11 @@ from typing import Any
 import sqlalchemy as sa
 
 from ferrule.accounts.models import TradeAccount
-from ferrule.database import db
+from ferrule.database import AnySelect, db
 from ferrule.imports.cells.text import parse_code
 from ferrule.imports.checks import reject_rows, require_reference
 from ferrule.imports.columns import CellType, Column
 from ferrule.imports.kind import ImportCounts
-from ferrule.imports.staging import AnySelect
 from ferrule.imports.upsert import disable_nested_loops, upsert_rows
 
 

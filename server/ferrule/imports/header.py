@@ -27,7 +27,7 @@ def find_header_index(lines: Sequence[str], columns: Sequence[Column]) -> int:
     """Return the index of the first of the `lines` that name the most columns."""
     known_names = _map_names_to_columns(columns).keys()
     match_counts = [
-        len(known_names & map(_normalise_name, re.split(f"[{DELIMITERS}]", line))) for line in lines
+        len(known_names & map(_normalize_name, re.split(f"[{DELIMITERS}]", line))) for line in lines
     ]
     if not any(match_counts):
         required_names = ", ".join(column.name for column in columns if column.is_required)
@@ -45,7 +45,7 @@ def parse_header(row_number: int, cells: list[str], columns: Sequence[Column]) -
     ignored_names: list[str] = []
     errors: list[RowError] = []
     for index, cell in enumerate(cells):
-        column = columns_by_name.get(_normalise_name(cell))
+        column = columns_by_name.get(_normalize_name(cell))
         if column is None:
             if cell.strip():
                 ignored_names.append(cell.strip())
@@ -69,21 +69,21 @@ def parse_header(row_number: int, cells: list[str], columns: Sequence[Column]) -
 
 
 def _find_misspelling(column: Column, unknown_names: Sequence[str]) -> str | None:
-    names = {_normalise_name(name): name for name in unknown_names}
+    names = {_normalize_name(name): name for name in unknown_names}
     matches = difflib.get_close_matches(
-        _normalise_name(column.name), names, n=1, cutoff=_MISSPELLING_MIN_SIMILARITY
+        _normalize_name(column.name), names, n=1, cutoff=_MISSPELLING_MIN_SIMILARITY
     )
     return names[matches[0]] if matches else None
 
 
 def _map_names_to_columns(columns: Sequence[Column]) -> dict[str, Column]:
     return {
-        _normalise_name(name): column
+        _normalize_name(name): column
         for column in columns
         for name in (column.name, *column.aliases)
     }
 
 
-def _normalise_name(name: str) -> str:
+def _normalize_name(name: str) -> str:
     """Reduce "List Price (£)" to "listprice" and "Cable size mm²" to "cablesizemm2"."""
     return re.sub(r"[^a-z0-9]", "", unicodedata.normalize("NFKC", name).lower())

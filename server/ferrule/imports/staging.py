@@ -13,8 +13,6 @@ import sqlalchemy as sa
 from ferrule.database import db
 from ferrule.imports.columns import Column
 
-AnySelect = sa.Select[*tuple[Any, ...]]
-
 _BATCH_ROW_COUNT = 2_000
 _NULL = "\\N"
 _encode_json = json.JSONEncoder(ensure_ascii=False).encode

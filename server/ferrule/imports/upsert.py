@@ -6,9 +6,8 @@ from typing import Any
 
 import sqlalchemy as sa
 
-from ferrule.database import db
+from ferrule.database import AnySelect, db
 from ferrule.imports.kind import ImportCounts
-from ferrule.imports.staging import AnySelect
 
 
 def upsert_rows(

@@ -3,11 +3,16 @@
 from datetime import date
 from typing import Any
 
-from sqlalchemy import Date, Text, bindparam, func, or_, select, tuple_
+from sqlalchemy import bindparam, select
 
 from ferrule.api.pagination import PAGE_QUERY_LIMIT, build_page
 from ferrule.database import db
 from ferrule.errors import NotFoundError
+from ferrule.filters import (
+    build_keyset_filter,
+    build_search_filter,
+    get_keyset_parameters,
+)
 from ferrule.invoices.models import Invoice, InvoiceLine
 from ferrule.orders.models import Order
 
@@ -25,22 +30,13 @@ SELECT_LINES = (
     .order_by(InvoiceLine.line_number)
 )
 
-SEARCH = bindparam("search", type_=Text)
-BEFORE_DATE = bindparam("before_date", type_=Date)
 SELECT_INVOICE_PAGE = (
     select(Invoice.__table__)
     .where(
         IS_OWN,
         IS_IN_DATE_RANGE,
-        or_(
-            SEARCH.is_(None),
-            func.strpos(func.lower(Invoice.number), func.lower(SEARCH)) > 0,
-            func.strpos(func.lower(Invoice.po_ref), func.lower(SEARCH)) > 0,
-        ),
-        or_(
-            BEFORE_DATE.is_(None),
-            tuple_(Invoice.date, Invoice.id) < tuple_(BEFORE_DATE, bindparam("before_id")),
-        ),
+        build_search_filter(Invoice.number, Invoice.po_ref),
+        build_keyset_filter(Invoice.date, Invoice.id),
     )
     .order_by(Invoice.date.desc(), Invoice.id.desc())
     .limit(PAGE_QUERY_LIMIT)
@@ -63,14 +59,12 @@ def list_invoices(
     to_date: date = date.max,
     search: str | None = None,
 ) -> dict[str, Any]:
-    before_date, before_id = cursor or (None, None)
     parameters = {
         "account_id": account_id,
         "from_date": from_date,
         "to_date": to_date,
         "search": search,
-        "before_date": before_date,
-        "before_id": before_id,
+        **get_keyset_parameters(cursor),
     }
     rows = db.session.execute(SELECT_INVOICE_PAGE, parameters).all()
     return build_page(rows, lambda row: (row.date, row.id))

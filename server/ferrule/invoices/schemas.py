@@ -1,6 +1,6 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
-from ferrule.api.fields import Id, Money, Text
+from ferrule.api.fields import Id, Money, Text, build_enum_validator
 from ferrule.api.pagination import Cursor, PageSchema
 from ferrule.api.schema import BaseSchema
 from ferrule.invoices.models import InvoiceType
@@ -23,9 +23,7 @@ class InvoiceSummarySchema(BaseSchema):
 
     id = Id(required=True)
     number = fields.String(required=True)
-    type = fields.String(
-        required=True, validate=validate.OneOf([member.value for member in InvoiceType])
-    )
+    type = fields.String(required=True, validate=build_enum_validator(InvoiceType))
     date = fields.Date(required=True)
     due_date = fields.Date(required=True, allow_none=True)
     order_id = Id(required=True, allow_none=True)

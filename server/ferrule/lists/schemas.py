@@ -3,7 +3,15 @@ from typing import Any
 from marshmallow import ValidationError, fields, validate, validates_schema
 from webargs.fields import DelimitedList
 
-from ferrule.api.fields import BoundedList, Id, Quantity, Text, Timestamp
+from ferrule.api.fields import (
+    BoundedList,
+    ClientId,
+    Id,
+    Quantity,
+    Text,
+    Timestamp,
+    build_enum_validator,
+)
 from ferrule.api.schema import BaseSchema, to_camel_case
 from ferrule.lists.edits import EditType, RefusalCode
 from ferrule.lists.models import MAX_LIST_COUNT, MAX_LIST_LINES, MAX_LIST_NAME_LENGTH
@@ -20,8 +28,6 @@ REQUIRED_EDIT_FIELDS: dict[str, list[str]] = {
     EditType.REMOVE_LINE: ["product_id"],
 }
 
-validate_client_id = validate.Regexp("^[A-Za-z0-9_-]{8,64}$")
-
 
 class ListAdditionSchema(BaseSchema):
     product_id = Id(required=True)
@@ -29,9 +35,9 @@ class ListAdditionSchema(BaseSchema):
 
 
 class ListEditSchema(BaseSchema):
-    id = Text(max_length=64, required=True, validate=validate_client_id)
-    type = fields.String(required=True, validate=validate.OneOf([kind.value for kind in EditType]))
-    list_id = Text(max_length=64, required=True, validate=validate_client_id)
+    id = ClientId(required=True)
+    type = fields.String(required=True, validate=build_enum_validator(EditType))
+    list_id = ClientId(required=True)
     name = Text(min_length=1, max_length=MAX_LIST_NAME_LENGTH)
     lines = BoundedList(fields.Nested(ListAdditionSchema), max_length=MAX_LIST_LINES)
     product_id = Id()
@@ -87,9 +93,7 @@ class UserListsSchema(BaseSchema):
 
 class ListRefusalSchema(BaseSchema):
     edit_id = fields.String(required=True)
-    code = fields.String(
-        required=True, validate=validate.OneOf([code.value for code in RefusalCode])
-    )
+    code = fields.String(required=True, validate=build_enum_validator(RefusalCode))
     message = fields.String(required=True)
     product_id = Id(required=True, allow_none=True)
 

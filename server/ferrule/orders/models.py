@@ -30,6 +30,7 @@ from ferrule.database import (
 )
 from ferrule.stores.models import Store
 
+MAX_ORDER_LINES = 200
 ORDER_NUMBER_SEQUENCE = Sequence("order_number_seq", start=10001, metadata=Base.metadata)
 HOLDS_CREDIT = text("invoiced_at IS NULL AND status NOT IN ('draft', 'cancelled')")
 

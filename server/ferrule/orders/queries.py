@@ -4,11 +4,17 @@ from collections.abc import Sequence
 from datetime import datetime
 from typing import Any
 
-from sqlalchemy import Text, bindparam, func, or_, select, tuple_
+from sqlalchemy import bindparam, func, select
 
 from ferrule.api.pagination import PAGE_QUERY_LIMIT, build_page
 from ferrule.database import AnyRow, db
 from ferrule.errors import NotFoundError
+from ferrule.filters import (
+    build_keyset_filter,
+    build_search_filter,
+    build_status_filter,
+    get_keyset_parameters,
+)
 from ferrule.orders.models import Fulfilment, Order, OrderLine, OrderStatusEvent
 from ferrule.stores.models import Store
 
@@ -33,10 +39,6 @@ SELECT_TIMELINE = (
     .order_by(OrderStatusEvent.id)
 )
 
-# PostgreSQL drops a filter whose parameter is null before it plans the query.
-STATUS = bindparam("status", type_=Text)
-SEARCH = bindparam("search", type_=Text)
-BEFORE_TIME = bindparam("before_time", type_=Order.submitted_at.type)
 SELECT_ORDER_PAGE = (
     select(
         Order.id,
@@ -55,16 +57,9 @@ SELECT_ORDER_PAGE = (
     )
     .where(
         IS_VISIBLE,
-        or_(STATUS.is_(None), Order.status == STATUS),
-        or_(
-            SEARCH.is_(None),
-            func.strpos(func.lower(Order.number), func.lower(SEARCH)) > 0,
-            func.strpos(func.lower(Order.po_ref), func.lower(SEARCH)) > 0,
-        ),
-        or_(
-            BEFORE_TIME.is_(None),
-            tuple_(Order.submitted_at, Order.id) < tuple_(BEFORE_TIME, bindparam("before_id")),
-        ),
+        build_status_filter(Order.status),
+        build_search_filter(Order.number, Order.po_ref),
+        build_keyset_filter(Order.submitted_at, Order.id),
     )
     .order_by(Order.submitted_at.desc(), Order.id.desc())
     .limit(PAGE_QUERY_LIMIT)
@@ -109,13 +104,11 @@ def list_orders(
     status: str | None = None,
     search: str | None = None,
 ) -> dict[str, Any]:
-    before_time, before_id = cursor or (None, None)
     parameters = {
         "account_id": account_id,
         "status": status,
         "search": search,
-        "before_time": before_time,
-        "before_id": before_id,
+        **get_keyset_parameters(cursor),
     }
     rows = db.session.execute(SELECT_ORDER_PAGE, parameters).all()
     return build_page(rows, lambda row: (row.submitted_at, row.id))

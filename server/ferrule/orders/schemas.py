@@ -2,18 +2,27 @@ from typing import Any
 
 from marshmallow import ValidationError, fields, post_load, validate, validates, validates_schema
 
-from ferrule.api.fields import BoundedList, Id, Money, Quantity, Text, Timestamp, UnitPrice
+from ferrule.api.fields import (
+    BoundedList,
+    ClientId,
+    Id,
+    Money,
+    Quantity,
+    Text,
+    Timestamp,
+    UnitPrice,
+    build_enum_validator,
+)
 from ferrule.api.pagination import Cursor, PageSchema
 from ferrule.api.schema import BaseSchema
-from ferrule.orders.models import Fulfilment, OrderStatus
+from ferrule.orders.models import MAX_ORDER_LINES, Fulfilment, OrderStatus
 
-MAX_ORDER_LINES = 200
 POSTCODE_PATTERN = r"^[A-Za-z]{1,2} ?[0-9][A-Za-z0-9]?\s*[0-9] ?[A-Za-z]{2}$"
 # 10 to 15 digits, with the punctuation that people put between them.
 PHONE_PATTERN = r"^[\s(]*\+?([\s().-]*[0-9]){10,15}[\s).]*$"
 
-validate_status = validate.OneOf([status.value for status in OrderStatus])
-validate_fulfilment = validate.OneOf([fulfilment.value for fulfilment in Fulfilment])
+validate_status = build_enum_validator(OrderStatus)
+validate_fulfilment = build_enum_validator(Fulfilment)
 
 
 class DeliveryAddressSchema(BaseSchema):
@@ -65,9 +74,7 @@ class CartLineSchema(BaseSchema):
 
 
 class OrderRequestSchema(CheckoutSchema):
-    client_request_id = Text(
-        max_length=64, required=True, validate=validate.Regexp("^[A-Za-z0-9_-]{8,64}$")
-    )
+    client_request_id = ClientId(required=True)
     lines = BoundedList(
         fields.Nested(CartLineSchema), min_length=1, max_length=MAX_ORDER_LINES, required=True
     )

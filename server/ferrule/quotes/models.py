@@ -26,7 +26,7 @@ from ferrule.database import (
     build_enum_check,
     build_not_blank_check,
 )
-from ferrule.orders.schemas import MAX_ORDER_LINES
+from ferrule.orders.models import MAX_ORDER_LINES
 
 
 class QuoteStatus(StrEnum):

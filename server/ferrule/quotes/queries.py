@@ -5,12 +5,17 @@ from datetime import datetime
 from decimal import Decimal
 from typing import Any
 
-from sqlalchemy import Text, bindparam, case, func, or_, select, true, tuple_
+from sqlalchemy import bindparam, case, func, select, true
 
 from ferrule.api.pagination import PAGE_QUERY_LIMIT, build_page
 from ferrule.catalogue.models import Product
 from ferrule.database import AnyRow, db
 from ferrule.errors import NotFoundError
+from ferrule.filters import (
+    build_keyset_filter,
+    build_status_filter,
+    get_keyset_parameters,
+)
 from ferrule.orders.models import Order
 from ferrule.quotes.models import Quote, QuoteLine, QuoteStatus
 
@@ -47,18 +52,13 @@ LINE_TOTALS = (
     .where(QuoteLine.quote_id == Quote.id)
     .lateral()
 )
-STATUS = bindparam("status", type_=Text)
-BEFORE_TIME = bindparam("before_time", type_=Quote.created_at.type)
 SELECT_QUOTE_PAGE = (
     select(*HEADER_COLUMNS, LINE_TOTALS)
     .join_from(Quote, LINE_TOTALS, true())
     .where(
         IS_OWN,
-        or_(STATUS.is_(None), CURRENT_STATUS == STATUS),
-        or_(
-            BEFORE_TIME.is_(None),
-            tuple_(Quote.created_at, Quote.id) < tuple_(BEFORE_TIME, bindparam("before_id")),
-        ),
+        build_status_filter(CURRENT_STATUS),
+        build_keyset_filter(Quote.created_at, Quote.id),
     )
     .order_by(Quote.created_at.desc(), Quote.id.desc())
     .limit(PAGE_QUERY_LIMIT)
@@ -87,13 +87,11 @@ def list_quotes(
     cursor: tuple[datetime, int] | None,
     status: str | None = None,
 ) -> dict[str, Any]:
-    before_time, before_id = cursor or (None, None)
     parameters = {
         "account_id": account_id,
         "now": now,
         "status": status,
-        "before_time": before_time,
-        "before_id": before_id,
+        **get_keyset_parameters(cursor),
     }
     rows = db.session.execute(SELECT_QUOTE_PAGE, parameters).all()
     return {

@@ -1,12 +1,12 @@
-from marshmallow import fields, validate
+from marshmallow import fields
 
-from ferrule.api.fields import Id, Money, Timestamp
+from ferrule.api.fields import Id, Money, Timestamp, build_enum_validator
 from ferrule.api.pagination import Cursor, PageSchema
 from ferrule.api.schema import BaseSchema
 from ferrule.orders.schemas import CheckoutSchema, OrderLineSchema
 from ferrule.quotes.models import QuoteStatus
 
-validate_status = validate.OneOf([status.value for status in QuoteStatus])
+validate_status = build_enum_validator(QuoteStatus)
 
 
 class QuoteQuerySchema(BaseSchema):

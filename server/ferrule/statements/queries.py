@@ -4,12 +4,12 @@ import datetime
 from collections.abc import Sequence
 from dataclasses import dataclass
 from decimal import Decimal
-from typing import Any, NamedTuple
+from typing import NamedTuple
 
-from sqlalchemy import ColumnElement, Select, bindparam, func, select
+from sqlalchemy import ColumnElement, bindparam, func, select
 
 from ferrule.accounts.models import TradeAccount
-from ferrule.database import AnyRow, db
+from ferrule.database import AnyRow, AnySelect, db
 from ferrule.errors import NotFoundError
 from ferrule.invoices.models import Invoice
 from ferrule.statements.models import Statement, StatementTransaction, TransactionType
@@ -73,7 +73,7 @@ LATEST_ID = (
 )
 
 
-def build_statement_select(statement_id: ColumnElement[int]) -> Select[*tuple[Any, ...]]:
+def build_statement_select(statement_id: ColumnElement[int]) -> AnySelect:
     is_referenced_invoice = (
         (Invoice.number == StatementTransaction.ref)
         & (Invoice.account_id == Statement.account_id)

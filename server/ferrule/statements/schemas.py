@@ -1,7 +1,7 @@
 from flask import url_for
-from marshmallow import fields, validate
+from marshmallow import fields
 
-from ferrule.api.fields import Id, Money
+from ferrule.api.fields import Id, Money, build_enum_validator
 from ferrule.api.schema import BaseSchema
 from ferrule.statements.models import TransactionType
 
@@ -9,9 +9,7 @@ from ferrule.statements.models import TransactionType
 class StatementTransactionSchema(BaseSchema):
     date = fields.Date(required=True)
     ref = fields.String(required=True)
-    type = fields.String(
-        required=True, validate=validate.OneOf([member.value for member in TransactionType])
-    )
+    type = fields.String(required=True, validate=build_enum_validator(TransactionType))
     amount = Money(required=True, metadata={"description": "The change in the balance"})
     balance = Money(required=True, metadata={"description": "After this transaction"})
     invoice_id = Id(required=True, allow_none=True)

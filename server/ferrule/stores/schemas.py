@@ -2,7 +2,7 @@ from marshmallow import fields, validate
 
 from ferrule.api.fields import BoundedList, Id, Quantity
 from ferrule.api.schema import BaseSchema
-from ferrule.orders.schemas import MAX_ORDER_LINES
+from ferrule.orders.models import MAX_ORDER_LINES
 
 TIME_METADATA = {"pattern": "^[0-9]{2}:[0-9]{2}$"}
 

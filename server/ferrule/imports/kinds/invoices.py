@@ -1,6 +1,7 @@
 import sqlalchemy as sa
 
 from ferrule.catalogue.models import Product
+from ferrule.database import AnySelect
 from ferrule.imports import documents
 from ferrule.imports.cells.dates import DATE
 from ferrule.imports.cells.numbers import AMOUNT, build_decimal_type, build_integer_type
@@ -10,7 +11,6 @@ from ferrule.imports.columns import Column
 from ferrule.imports.documents import update_rows
 from ferrule.imports.kind import ImportCounts, ImportKind
 from ferrule.imports.kinds.shared_columns import ACCOUNT_NUMBER, CODE
-from ferrule.imports.staging import AnySelect
 from ferrule.invoices.models import (
     MAX_NUMBER_LENGTH,
     MAX_PO_REF_LENGTH,

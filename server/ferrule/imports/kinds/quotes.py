@@ -19,7 +19,7 @@ from ferrule.imports.checks import (
 from ferrule.imports.columns import Column
 from ferrule.imports.kind import ImportCounts, ImportKind
 from ferrule.imports.kinds.shared_columns import ACCOUNT_NUMBER, PRODUCT_CODE
-from ferrule.orders.schemas import MAX_ORDER_LINES
+from ferrule.orders.models import MAX_ORDER_LINES
 from ferrule.quotes.models import Quote, QuoteLine, QuoteStatus
 
 KEY = ("number",)
