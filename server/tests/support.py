@@ -5,10 +5,14 @@ from datetime import timedelta
 from threading import Barrier
 from unittest.mock import patch
 
+import flask_migrate
 from flask import has_request_context
 from flask.testing import FlaskClient
 from sqlalchemy import event, text, update
 
+from dev.app import create_app
+from dev.databases import create_temporary_database
+from dev.demo import load_demo
 from ferrule.database import db
 
 
@@ -21,16 +25,34 @@ class IsolatedClient(FlaskClient):
 
 def build_reset_script():
     """Copy the rows that migrations seed, and return SQL that restores exactly those rows."""
-    statements = [f"DELETE FROM {table.name}" for table in reversed(db.metadata.sorted_tables)]
+    deletions, restorations = [], []
     db.session.execute(text("CREATE SCHEMA seed"))
     for table in db.metadata.sorted_tables:
-        if db.session.execute(table.select().limit(1)).first():
-            columns = ", ".join(column.name for column in table.columns if not column.computed)
-            copy = f"seed.{table.name}"
-            db.session.execute(text(f"CREATE TABLE {copy} AS SELECT {columns} FROM {table.name}"))
-            statements.append(f"INSERT INTO {table.name} ({columns}) TABLE {copy}")
+        if db.session.execute(table.select().limit(1)).first() is None:
+            deletions.append(f"DELETE FROM {table.name}")
+            continue
+        # Only the rows that differ are rewritten: the synonyms take longer than most tests.
+        columns = ", ".join(column.name for column in table.columns if not column.computed)
+        current_rows, seed_table = f"SELECT {columns} FROM {table.name}", f"seed.{table.name}"
+        db.session.execute(text(f"CREATE TABLE {seed_table} AS {current_rows}"))
+        restorations += [
+            f"DELETE FROM {table.name} WHERE ({columns}) NOT IN (TABLE {seed_table})",
+            f"INSERT INTO {table.name} ({columns}) TABLE {seed_table} EXCEPT {current_rows}",
+        ]
     db.session.commit()
-    return text(";".join(statements))
+    return text(";".join([*reversed(deletions), *restorations]))
+
+
+@contextmanager
+def open_demo_app(storage_directory):
+    """Yield a dev app with the demo supplier in a database of its own, whose ids start at 1."""
+    with create_temporary_database() as database_url:
+        app = create_app(database_url, storage_directory)
+        app.test_client_class = IsolatedClient
+        with app.app_context():
+            flask_migrate.upgrade()
+            load_demo()
+        yield app
 
 
 @contextmanager

@@ -1,4 +1,4 @@
-"""Hostile input gets a 4xx with the error body, on every route that takes such input."""
+"""Invalid input gets a 4xx with the error body, on every route that takes such input."""
 
 from base64 import urlsafe_b64encode
 
@@ -66,9 +66,12 @@ def test_invalid_search_is_a_field_error(client, headers, path, search):
 def test_forged_cursor_is_a_field_error(client, headers, path):
     cursors = ["%", "é", *(urlsafe_b64encode(key).decode() for key in FORGED_SORT_KEYS)]
 
-    responses = [client.get(path, query_string={"cursor": c}, headers=headers) for c in cursors]
+    responses = [
+        client.get(path, query_string={"cursor": cursor}, headers=headers) for cursor in cursors
+    ]
 
-    assert {(r.status_code, *r.json["fields"]) for r in responses} == {(422, "cursor")}
+    outcomes = {(response.status_code, *response.json["fields"]) for response in responses}
+    assert outcomes == {(422, "cursor")}
 
 
 @pytest.mark.parametrize("path", ["/orders", "/products", "/quotes", "/invoices"])

@@ -13,7 +13,7 @@ from ferrule.catalogue.models import Product
 from ferrule.catalogue.pricing import ACCOUNT_PRICE
 from ferrule.database import db
 from ferrule.orders.models import OrderStatusEvent
-from tests.factories import create_account_price, create_order, create_product
+from tests.factories import create_account, create_account_price, create_order, create_product
 
 
 @pytest.mark.parametrize("barcode", ["050000463916", "0050000463916", "00050000463916"])
@@ -28,8 +28,12 @@ def test_account_price_applies_only_to_its_account(account):
     create_account_price(account=account, product=product, price=Decimal("7.5"))
     query = select(ACCOUNT_PRICE).select_from(Product)
 
-    assert db.session.scalar(query, {"account_id": account.id}) == Decimal("7.5")
-    assert db.session.scalar(query, {"account_id": None}) == Decimal("10")
+    prices = [
+        db.session.scalar(query, {"account_id": account_id})
+        for account_id in (account.id, create_account().id, None)
+    ]
+
+    assert prices == [Decimal("7.5"), Decimal("10"), Decimal("10")]
 
 
 def test_status_set_by_sql_is_recorded_once(account):

@@ -1,21 +1,17 @@
-"""A dev server with the demo supplier in a database of its own, whose ids start at 1."""
+"""A dev server with the demo supplier."""
 
 import json
 from pathlib import Path
 from threading import Thread
 
-import flask_migrate
 import pytest
 from sqlalchemy import select
 from werkzeug.serving import make_server
 
-from dev.app import create_app
-from dev.databases import create_temporary_database
-from dev.demo import load_demo
 from ferrule.accounts.models import TradeAccount
 from ferrule.database import db
 from tests.factories import create_auth_headers, create_user
-from tests.support import IsolatedClient
+from tests.support import open_demo_app
 
 OPENAPI_DOCUMENT = json.loads((Path(__file__).parents[2] / "openapi.json").read_bytes())
 ACCOUNT_NUMBER_WITH_HISTORY = "100482"
@@ -23,12 +19,7 @@ ACCOUNT_NUMBER_WITH_HISTORY = "100482"
 
 @pytest.fixture(scope="package")
 def demo_app(tmp_path_factory):
-    with create_temporary_database() as database_url:
-        app = create_app(database_url, tmp_path_factory.mktemp("storage"))
-        app.test_client_class = IsolatedClient
-        with app.app_context():
-            flask_migrate.upgrade()
-            load_demo()
+    with open_demo_app(tmp_path_factory.mktemp("storage")) as app:
         yield app
 
 

@@ -2,14 +2,12 @@
 
 from datetime import timedelta
 
-import flask_migrate
 import pytest
 from sqlalchemy import NullPool, create_engine, text
 
-from dev.app import create_app
-from dev.databases import create_temporary_database
-from dev.demo import DEMO_DIRECTORY, load_demo
+from dev.demo import DEMO_DIRECTORY
 from ferrule.database import db
+from tests.support import open_demo_app
 
 ESTABLISHED_ORDERS = """
     orders JOIN trade_accounts ON trade_accounts.id = account_id AND account_number = '100482'
@@ -18,11 +16,7 @@ ESTABLISHED_ORDERS = """
 
 @pytest.fixture(scope="module")
 def demo_app(tmp_path_factory):
-    with create_temporary_database() as database_url:
-        app = create_app(database_url, tmp_path_factory.mktemp("storage"))
-        with app.app_context():
-            flask_migrate.upgrade()
-            load_demo()
+    with open_demo_app(tmp_path_factory.mktemp("storage")) as app:
         yield app
 
 

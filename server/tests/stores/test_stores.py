@@ -1,14 +1,22 @@
-from datetime import time, timedelta
+from datetime import UTC, date, datetime, time
 
-from ferrule.clock import get_current_time, to_supplier_date
+import pytest
+
 from ferrule.stores.models import StoreHoursException
 from tests.factories import create_product, create_stock_level, create_store, save_row
 from tests.support import record_statements
 
 
-def create_exception(store, days_ahead, **columns):
-    date = to_supplier_date(get_current_time()) + timedelta(days=days_ahead)
-    return save_row(StoreHoursException(store_id=store.id, date=date, **columns))
+@pytest.fixture(autouse=True)
+def _set_current_time(monkeypatch):
+    """In British Summer Time, this is already 10 June."""
+    now = datetime(2026, 6, 9, 23, 30, tzinfo=UTC)
+    monkeypatch.setattr("ferrule.stores.routes.get_current_time", lambda: now)
+
+
+def create_exception(store, day_in_june, **columns):
+    day = date(2026, 6, day_in_june)
+    save_row(StoreHoursException(store_id=store.id, date=day, **columns))
 
 
 def test_active_stores_are_listed_by_name(client):
@@ -20,19 +28,19 @@ def test_active_stores_are_listed_by_name(client):
 
 
 def test_hours_exceptions_start_from_yesterday(client, store):
-    create_exception(store, -2)
-    closed = create_exception(store, -1, reason="Bank holiday")
-    shortened = create_exception(store, 3, open_time=time(8), close_time=time(13, 30))
+    create_exception(store, 8)
+    create_exception(store, 9, reason="Bank holiday")
+    create_exception(store, 13, open_time=time(8), close_time=time(13, 30))
 
     assert client.get("/stores").json["items"][0]["hoursExceptions"] == [
-        {"date": str(closed.date), "open": None, "close": None, "reason": "Bank holiday"},
-        {"date": str(shortened.date), "open": "08:00", "close": "13:30", "reason": ""},
+        {"date": "2026-06-09", "open": None, "close": None, "reason": "Bank holiday"},
+        {"date": "2026-06-13", "open": "08:00", "close": "13:30", "reason": ""},
     ]
 
 
 def test_store_list_has_a_constant_statement_count(client):
     for _ in range(3):
-        create_exception(create_store(), 1)
+        create_exception(create_store(), 11)
 
     with record_statements() as statements:
         client.get("/stores")
