@@ -20,6 +20,8 @@ const SegmentedControl = ({label, options, value, onChange, disabled}) => {
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            // VoiceOver does not read the name of the group.
+            accessibilityHint={label}
             disabled={disabled}
             onPress={() => onChange(option.value)}
             style={styles.segment}>

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {Platform, StyleSheet} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
 import LabelledField from '~components/Common/LabelledField';
 import {SIGN_IN_CODE_LENGTH} from '~domain/signIn';
@@ -23,7 +23,11 @@ const CodeInput = ({ref, error, onChangeText, onFilled}) => {
         onFilled={onFilled}
         onFocus={reportFocus}
         onBlur={reportBlur}
-        textInputProps={{'aria-label': LABEL, returnKeyType: 'done'}}
+        textInputProps={{
+          'aria-label': LABEL,
+          returnKeyType: 'done',
+          style: styles.input,
+        }}
         textProps={{maxFontSizeMultiplier: MAX_CHROME_FONT_SCALE}}
         theme={{
           containerStyle: styles.row,
@@ -40,6 +44,8 @@ const CodeInput = ({ref, error, onChangeText, onFilled}) => {
 };
 
 const styles = StyleSheet.create({
+  // TalkBack skips a view with the library's opacity of 0.
+  input: Platform.select({android: {opacity: 0.02}, default: {}}),
   row: {gap: spacing.tight},
   cell: {borderRadius: radius.control, flex: 1, height: 58, maxWidth: 52},
 });
