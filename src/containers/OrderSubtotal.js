@@ -1,4 +1,4 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import SplitRow from '~components/Common/SplitRow';
 import Text from '~components/Common/Text';
 import {compareAmounts, formatMoney} from '~domain/money';
@@ -9,8 +9,11 @@ const FooterText = props => (
   <Text maxFontSizeMultiplier={MAX_CHROME_FONT_SCALE} {...props} />
 );
 
-/** The `amount` that is about to be ordered, against the available credit. */
-const OrderSubtotal = ({label, qualifier, amount}) => {
+/**
+ * The `amount` that is about to be ordered, against the available credit.
+ * `destination` says where the order goes.
+ */
+const OrderSubtotal = ({label, qualifier, amount, destination}) => {
   const availableCredit = useAccount().data?.availableCredit;
   const isOverCredit =
     availableCredit && compareAmounts(amount, availableCredit) > 0;
@@ -26,16 +29,27 @@ const OrderSubtotal = ({label, qualifier, amount}) => {
         </FooterText>
         <FooterText variant="screenTitle">{formatMoney(amount)}</FooterText>
       </SplitRow>
-      {availableCredit && (
-        <FooterText
-          variant="caption"
-          color={isOverCredit ? 'error' : 'textSecondary'}>
-          {isOverCredit && 'Only '}
-          {formatMoney(availableCredit)} credit available
-        </FooterText>
-      )}
+      <SplitRow style={styles.captions}>
+        {availableCredit && (
+          <FooterText
+            variant="caption"
+            color={isOverCredit ? 'error' : 'textSecondary'}>
+            {isOverCredit && 'Only '}
+            {formatMoney(availableCredit)} credit available
+          </FooterText>
+        )}
+        {Boolean(destination) && (
+          <FooterText variant="caption" weight="medium">
+            {destination}
+          </FooterText>
+        )}
+      </SplitRow>
     </View>
   );
 };
+
+const styles = StyleSheet.create({
+  captions: {rowGap: 0},
+});
 
 export default OrderSubtotal;

@@ -74,6 +74,21 @@ export const validateFulfilment = form => {
   };
 };
 
+/** Returns where `form` sends the order, or null until that is known. */
+export const describeDestination = (
+  {fulfilment, postcode, storeId},
+  branches,
+) => {
+  if (fulfilment === 'delivery') {
+    const cleanPostcode = postcode.trim().toUpperCase();
+    return UK_POSTCODE.test(cleanPostcode)
+      ? `Deliver to ${cleanPostcode}`
+      : null;
+  }
+  const branch = branches.find(({id}) => id === storeId);
+  return branch ? `Collect from ${branch.name}` : null;
+};
+
 /** Maps a 422's dotted paths, such as deliveryAddress.postcode, to the form. */
 export const getFulfilmentErrors = apiFields =>
   Object.fromEntries(

@@ -151,6 +151,22 @@ describe('submitting', () => {
     expect(storedCart).toContain(getOrderRequests()[0].clientRequestId);
   });
 
+  it('names the collection branch beside the subtotal', async () => {
+    await openCart();
+
+    expect(
+      await screen.findByText('Collect from Leeds Central'),
+    ).toBeOnTheScreen();
+  });
+
+  it('names the delivery postcode beside the subtotal', async () => {
+    await openCart();
+    await press('Delivery', 'radio');
+    await enterText('Postcode', 'ls18 5ab ');
+
+    expect(screen.getByText('Deliver to LS18 5AB')).toBeOnTheScreen();
+  });
+
   it('is disabled offline', async () => {
     await openCart({isOnline: false});
 
