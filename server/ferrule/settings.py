@@ -1,11 +1,18 @@
 """The environment variables of the production processes. docs/deployment.md describes them."""
 
 from collections.abc import Mapping
+from email.utils import parseaddr
 from typing import Any
 
 from marshmallow import EXCLUDE, Schema, ValidationError, fields, validate, validates_schema
 
 validate_secret = validate.Length(min=32)
+
+
+def validate_sender(sender: str) -> None:
+    """An unquoted comma in the name would make the words before it the address."""
+    if "@" not in parseaddr(sender)[1]:
+        raise ValidationError('Must be like "Name, Ltd" <orders@example.com>, with the quotes.')
 
 
 class DatabaseSettings(Schema):
@@ -30,7 +37,7 @@ class ApiSettings(DatabaseSettings):
     )
     MAIL_USERNAME = fields.String()
     MAIL_PASSWORD = fields.String()
-    MAIL_DEFAULT_SENDER = fields.String(required=True)
+    MAIL_DEFAULT_SENDER = fields.String(required=True, validate=validate_sender)
     S3_BUCKET = fields.String(required=True)
     S3_ENDPOINT_URL = fields.String(load_default=None)
     SUPPLIER_NAME = fields.String(required=True)

@@ -18,6 +18,13 @@ def test_api_refuses_a_short_secret_key(monkeypatch):
         production.create_app()
 
 
+def test_api_refuses_a_sender_whose_name_has_an_unquoted_comma(monkeypatch):
+    monkeypatch.setenv("MAIL_DEFAULT_SENDER", "Northgate, Leeds <orders@example.com>")
+
+    with pytest.raises(SystemExit, match="MAIL_DEFAULT_SENDER: Must be like"):
+        production.create_app()
+
+
 def test_feed_refuses_to_start_without_its_token(monkeypatch):
     monkeypatch.delenv("FEED_TOKEN", raising=False)
 
