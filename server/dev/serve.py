@@ -27,7 +27,7 @@ STOP_SIGNALS = (signal.SIGINT, signal.SIGTERM)
 
 @click.command()
 @click.option("--temporary-database", is_flag=True, help="Use a new database, dropped on exit.")
-def serve(temporary_database: bool) -> None:
+def serve_api(temporary_database: bool) -> None:
     for stop_signal in STOP_SIGNALS:
         signal.signal(stop_signal, exit_on_signal)
     if temporary_database:
@@ -75,4 +75,4 @@ def load_demo_once() -> None:
 
 
 if __name__ == "__main__":
-    serve()
+    serve_api()

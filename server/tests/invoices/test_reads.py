@@ -17,20 +17,30 @@ def list_numbers(client, headers):
     return list_numbers
 
 
-def test_detail_has_lines_po_due_date_and_order(client, account, headers):
-    order = create_order(account=account)
-    invoice = create_invoice(
-        account=account,
-        order_id=order.id,
-        po_ref="J-104",
-        due_date=date(2026, 12, 31),
-        lines=[("Cable", 2, "55"), ("Drum deposit", -1, "10")],
+@pytest.fixture
+def get_detail(client, headers):
+    return lambda invoice: client.get(f"/invoices/{invoice.id}", headers=headers).json
+
+
+def test_detail_has_its_lines(get_detail, account):
+    invoice = create_invoice(account=account, lines=[("Cable", 2, "55"), ("Deposit", -1, "10")])
+
+    assert [line["lineTotal"] for line in get_detail(invoice)["lines"]] == ["110.00", "-10.00"]
+
+
+def test_detail_has_its_po_and_due_date(get_detail, account):
+    detail = get_detail(
+        create_invoice(account=account, po_ref="J-104", due_date=date(2026, 12, 31))
     )
 
-    detail = client.get(f"/invoices/{invoice.id}", headers=headers).json
-
-    assert [line["lineTotal"] for line in detail["lines"]] == ["110.00", "-10.00"]
     assert (detail["poRef"], detail["dueDate"]) == ("J-104", "2026-12-31")
+
+
+def test_detail_links_to_its_order(get_detail, account):
+    order = create_order(account=account)
+
+    detail = get_detail(create_invoice(account=account, order_id=order.id))
+
     assert (detail["orderId"], detail["orderNumber"]) == (str(order.id), order.number)
 
 

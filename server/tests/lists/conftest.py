@@ -9,17 +9,17 @@ from tests.lists.support import build_addition, build_edit
 
 @pytest.fixture
 def send_edits(client, headers):
-    def send(*edits):
+    def send_edits(*edits):
         response = client.put("/lists", json={"edits": edits}, headers=headers)
         assert response.status_code == 200, response.json
         return response.json
 
-    return send
+    return send_edits
 
 
 @pytest.fixture
 def create_product_ids():
-    def create(product_count):
+    def create_product_ids(product_count):
         columns = {"unit": "each", "list_price": 1, "category_id": create_category().id}
         rows = [
             {"code": f"L{columns['category_id']}-{index}", "name": "Socket", **columns}
@@ -29,7 +29,7 @@ def create_product_ids():
         db.session.commit()
         return [str(product_id) for product_id in product_ids]
 
-    return create
+    return create_product_ids
 
 
 @pytest.fixture

@@ -106,12 +106,22 @@ def test_draft_is_hidden(client, headers, account):
     assert client.get(f"/orders/{order.id}", headers=headers).status_code == 404
 
 
-def test_another_accounts_order_is_hidden(client, headers):
-    order = create_delivery(create_account(), "Their site")
+def test_another_accounts_order_is_not_listed(client, headers):
+    create_delivery(create_account(), "Their site")
 
     assert list_numbers(client, headers) == []
-    assert list_addresses(client, headers) == []
+
+
+def test_another_accounts_order_answers_404(client, headers):
+    order = create_delivery(create_account(), "Their site")
+
     assert client.get(f"/orders/{order.id}", headers=headers).status_code == 404
+
+
+def test_another_accounts_delivery_address_is_not_offered(client, headers):
+    create_delivery(create_account(), "Their site")
+
+    assert list_addresses(client, headers) == []
 
 
 def test_delivery_addresses_are_the_latest_10_distinct(client, headers, account):

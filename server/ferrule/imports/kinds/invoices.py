@@ -8,6 +8,7 @@ from ferrule.imports.cells.numbers import AMOUNT, build_decimal_type, build_inte
 from ferrule.imports.cells.text import build_choice_type, build_text_type
 from ferrule.imports.checks import reject_repeated_keys, reject_respelled_codes, reject_rows
 from ferrule.imports.columns import Column
+from ferrule.imports.document_set import DocumentSet
 from ferrule.imports.documents import update_rows
 from ferrule.imports.kind import ImportCounts, ImportKind
 from ferrule.imports.kinds.shared_columns import ACCOUNT_NUMBER, CODE
@@ -71,7 +72,7 @@ def apply_invoices(staging: sa.Table) -> ImportCounts:
     normalize_signs(staging)
     if "po_ref" in absent_names:
         documents.copy_stored_values(staging, Invoice, "po_ref")
-    invoices = documents.DocumentSet(
+    invoices = DocumentSet(
         Invoice,
         InvoiceLine.__table__.c.invoice_id,
         KEY,
@@ -82,7 +83,7 @@ def apply_invoices(staging: sa.Table) -> ImportCounts:
         ],
         includes_lines=includes_lines,
     )
-    return invoices.save(invoices.find_changed_ids())
+    return invoices.save_documents(invoices.find_changed_ids())
 
 
 def normalize_types(staging: sa.Table) -> None:

@@ -17,6 +17,7 @@ from ferrule.imports.checks import (
     require_reference,
 )
 from ferrule.imports.columns import Column
+from ferrule.imports.document_set import DocumentSet
 from ferrule.imports.kind import ImportCounts, ImportKind
 from ferrule.imports.kinds.shared_columns import ACCOUNT_NUMBER, PRODUCT_CODE
 from ferrule.orders.models import MAX_ORDER_LINES
@@ -49,7 +50,7 @@ def apply_quotes(staging: sa.Table) -> ImportCounts:
     quotes = select_quotes(staging)
     changed_ids = quotes.find_changed_ids()
     reject_answered_quotes(staging, changed_ids)
-    return quotes.save(changed_ids)
+    return quotes.save_documents(changed_ids)
 
 
 def check_quotes(staging: sa.Table) -> None:
@@ -66,7 +67,7 @@ def check_quotes(staging: sa.Table) -> None:
     )
 
 
-def select_quotes(staging: sa.Table) -> documents.DocumentSet:
+def select_quotes(staging: sa.Table) -> DocumentSet:
     headers = sa.select(
         staging.c.number,
         staging.c.account_id,
@@ -81,7 +82,7 @@ def select_quotes(staging: sa.Table) -> documents.DocumentSet:
         staging.c.qty,
         staging.c.unit_price,
     ).join_from(staging, Product, Product.code == staging.c.product_code)
-    return documents.DocumentSet(Quote, QuoteLine.__table__.c.quote_id, KEY, headers, lines)
+    return DocumentSet(Quote, QuoteLine.__table__.c.quote_id, KEY, headers, lines)
 
 
 def to_timestamp(day: sa.Column[date], time_of_day: time) -> sa.ColumnElement[datetime]:

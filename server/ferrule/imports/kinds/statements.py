@@ -8,6 +8,7 @@ from ferrule.imports.cells.numbers import AMOUNT
 from ferrule.imports.cells.text import build_choice_type, build_code_type
 from ferrule.imports.checks import reject_rows
 from ferrule.imports.columns import Column
+from ferrule.imports.document_set import DocumentSet
 from ferrule.imports.kind import ImportCounts, ImportKind
 from ferrule.imports.kinds.shared_columns import ACCOUNT_NUMBER
 from ferrule.invoices.models import InvoiceType
@@ -52,7 +53,7 @@ def apply_statements(staging: sa.Table) -> ImportCounts:
     normalize_signs(staging)
     check_amounts(staging)
     statements = select_statements(staging, absent_names)
-    return statements.save(statements.find_changed_ids())
+    return statements.save_documents(statements.find_changed_ids())
 
 
 def check_rows(staging: sa.Table) -> None:
@@ -93,12 +94,12 @@ def check_amounts(staging: sa.Table) -> None:
     )
 
 
-def select_statements(staging: sa.Table, absent_names: set[str]) -> documents.DocumentSet:
+def select_statements(staging: sa.Table, absent_names: set[str]) -> DocumentSet:
     headers = sa.select(*staging.c[*KEY, "period_start", "opening", "closing"]).distinct()
     transactions = sa.select(
         *staging.c[*KEY, "date", "ref", "type", "amount"], documents.build_line_number(staging, KEY)
     ).where(staging.c.amount.is_not(None))
-    return documents.DocumentSet(
+    return DocumentSet(
         Statement,
         StatementTransaction.__table__.c.statement_id,
         KEY,
