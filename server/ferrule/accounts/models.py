@@ -35,8 +35,6 @@ class TradeAccount(Base):
     credit_limit: Mapped[MoneyColumn]
     # Negative when the account is in credit.
     balance: Mapped[MoneyColumn] = mapped_column(server_default="0")
-    # Set by a trigger. Decides whether the balance includes an invoice that arrives later.
-    balance_updated_at: Mapped[TimestampNow]
     overdue: Mapped[MoneyColumn] = mapped_column(server_default="0")
     currency: Mapped[str] = mapped_column(server_default="GBP")
     price_band: Mapped[OptionalText]

@@ -22,7 +22,7 @@ PRIVILEGES_BY_TABLE = {
     "statements": READ_WRITE,
     "statement_transactions": READ_WRITE,
     "trade_accounts": (
-        f"SELECT (id, updated_at, balance_updated_at, {ACCOUNT_COLUMNS}), "
+        f"SELECT (id, updated_at, {ACCOUNT_COLUMNS}), "
         f"INSERT ({ACCOUNT_COLUMNS}), UPDATE ({ACCOUNT_COLUMNS})"
     ),
     "users": "SELECT (id, email, display_name, account_id, linked_at)",

@@ -32,8 +32,7 @@ class InvoiceType(StrEnum):
 class Invoice(Base):
     """An invoice or a credit note, whose amounts are negative.
 
-    Triggers refuse another account's order, and set the order's `invoiced_at` once the account's
-    balance includes the invoice.
+    Triggers keep the order's `invoiced_at` in step, and refuse another account's order.
     """
 
     __tablename__ = "invoices"

@@ -42,12 +42,8 @@ BEGIN
             'invoice %s and order id %s have different accounts', NEW.number, NEW.order_id
         );
     END IF;
-    -- A balance from before the order, or from an earlier run of imports, lacks this invoice. The
-    -- order then holds its credit until mark_account_orders_invoiced runs.
     IF NEW.type = 'invoice' THEN
-        UPDATE orders SET invoiced_at = now() FROM trade_accounts
-        WHERE orders.id = NEW.order_id AND invoiced_at IS NULL AND trade_accounts.id = account_id
-            AND balance_updated_at >= greatest(submitted_at, now() - interval '1 hour');
+        UPDATE orders SET invoiced_at = now() WHERE id = NEW.order_id AND invoiced_at IS NULL;
     END IF;
     -- An order whose last invoice was removed, or moved to another order, holds credit again.
     IF OLD.type = 'invoice' THEN
@@ -61,19 +57,6 @@ END $$;
 CREATE TRIGGER mark_order_invoiced
 AFTER INSERT OR DELETE OR UPDATE OF order_id, account_id, type ON invoices
 FOR EACH ROW EXECUTE FUNCTION mark_order_invoiced();
-
--- A new balance includes every invoice that is already stored.
-CREATE FUNCTION mark_account_orders_invoiced() RETURNS trigger LANGUAGE plpgsql AS $$
-BEGIN
-    NEW.balance_updated_at = now();
-    UPDATE orders SET invoiced_at = now()
-    WHERE account_id = NEW.id AND invoiced_at IS NULL AND status NOT IN ('draft', 'cancelled')
-        AND EXISTS (SELECT FROM invoices WHERE order_id = orders.id AND type = 'invoice');
-    RETURN NEW;
-END $$;
-
-CREATE TRIGGER mark_account_orders_invoiced BEFORE UPDATE OF balance ON trade_accounts
-FOR EACH ROW EXECUTE FUNCTION mark_account_orders_invoiced();
 
 -- The argument names the column that holds the invoice's id.
 CREATE FUNCTION check_invoice_net() RETURNS trigger LANGUAGE plpgsql AS $$
@@ -334,23 +317,12 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_invoice_lines_product_id"), "invoice_lines", ["product_id"], unique=False
     )
-    op.add_column(
-        "trade_accounts",
-        sa.Column(
-            "balance_updated_at",
-            sa.DateTime(timezone=True),
-            server_default=sa.text("now()"),
-            nullable=False,
-        ),
-    )
     op.execute(QUOTE_TRIGGERS)
     op.execute(INVOICE_TRIGGERS)
     op.execute(STATEMENT_TRIGGERS)
 
 
 def downgrade() -> None:
-    op.execute("DROP FUNCTION mark_account_orders_invoiced CASCADE")
-    op.drop_column("trade_accounts", "balance_updated_at")
     op.drop_table("invoice_lines")
     op.drop_table("invoices")
     op.drop_table("statement_transactions")

@@ -15,8 +15,6 @@ from ferrule.imports.kind import ImportCounts, ImportKind
 from ferrule.imports.kinds.shared_columns import ACCOUNT_NUMBER
 from ferrule.imports.staging import get_columns_except
 from ferrule.imports.upsert import upsert_rows
-from ferrule.invoices.models import Invoice, InvoiceType
-from ferrule.orders.models import HOLDS_CREDIT, Order
 
 MIN_LINK_CODE_LENGTH = 4
 
@@ -33,9 +31,7 @@ def apply_accounts(staging: sa.Table) -> ImportCounts:
     reject_equivalent_numbers(staging)
     # Hashing is slow, so it ends before any account is locked against orders.
     new_hashes = hash_changed_link_codes(staging) if "link_code" in staging.c else []
-    counts = upsert_accounts(staging, new_hashes)
-    confirm_unchanged_balances(staging)
-    return counts
+    return upsert_accounts(staging, new_hashes)
 
 
 def reject_equivalent_numbers(staging: sa.Table) -> None:
@@ -49,21 +45,6 @@ def reject_equivalent_numbers(staging: sa.Table) -> None:
         staging.c.account_number,
         build_account_number_key(staging.c.account_number).in_(repeated_keys),
         "differs from another account's number only in spaces or hyphens",
-    )
-
-
-def confirm_unchanged_balances(staging: sa.Table) -> None:
-    """Rewrite each balance that an invoiced order is waiting for, so its trigger runs."""
-    waiting_account_ids = (
-        sa.select(Order.account_id)
-        .join(Invoice)
-        .where(HOLDS_CREDIT, Invoice.type == InvoiceType.INVOICE)
-    )
-    db.session.connection().execute(
-        sa.update(TradeAccount)
-        .where(TradeAccount.account_number == staging.c.account_number)
-        .where(TradeAccount.id.in_(waiting_account_ids))
-        .values(balance=TradeAccount.balance)
     )
 
 
