@@ -8,11 +8,31 @@ const forbidImports = (target, directories) => ({
 
 const UI_LAYERS = ['routes', 'screens', 'containers', 'components'];
 const STATE_LAYERS = ['providers', 'hooks', 'context'];
-const DATA_LAYERS = ['services', 'redux'];
+const DATA_LAYERS = ['sync', 'services', 'redux'];
+
+// Components take their data as props, so they import only these hooks.
+const PRESENTATION_HOOKS = [
+  'useAdapters',
+  'useAnnouncement',
+  'useCloseOnBlur',
+  'useColors',
+  'useFieldReveal',
+  'useForm',
+  'useIsOnline',
+  'useKeyboardDidShow',
+  'useModalClosed',
+  'useModalQueue',
+  'useSheetResult',
+];
 
 const ICON_BARREL = {
   name: 'lucide-react-native',
   message: 'Import lucide-react-native/icons/<name>: the barrel adds 1 MB.',
+};
+
+const DATA_LIBRARIES = {
+  group: ['react-redux', '@reduxjs/*', '@tanstack/*', 'axios'],
+  message: 'Read and change data through a hook in src/hooks.',
 };
 
 module.exports = {
@@ -59,27 +79,37 @@ module.exports = {
               {target: './src', from: ['./dev', './test']},
               {target: './src/!(native)/**', from: './src/native'},
               {target: './src/App.js', from: './src/native'},
-              forbidImports('screens', ['routes', ...DATA_LAYERS]),
+              forbidImports('routes', ['providers', ...DATA_LAYERS]),
+              forbidImports('screens', ['routes', 'providers', ...DATA_LAYERS]),
               forbidImports('containers', [
                 'routes',
                 'screens',
+                'providers',
                 ...DATA_LAYERS,
               ]),
               forbidImports('components', [
                 'routes',
                 'screens',
                 'containers',
+                'providers',
                 ...DATA_LAYERS,
               ]),
-              forbidImports('hooks', UI_LAYERS),
+              {
+                ...forbidImports('components', ['hooks']),
+                except: PRESENTATION_HOOKS.map(name => `./${name}.js`),
+              },
+              forbidImports('hooks', [...UI_LAYERS, 'providers']),
+              forbidImports('sync', [...UI_LAYERS, ...STATE_LAYERS]),
               forbidImports('services', [
                 ...UI_LAYERS,
                 ...STATE_LAYERS,
+                'sync',
                 'redux',
               ]),
               forbidImports('redux', [
                 ...UI_LAYERS,
                 ...STATE_LAYERS,
+                'sync',
                 'services',
               ]),
               forbidImports('domain', [
@@ -99,11 +129,27 @@ module.exports = {
       },
     },
     {
+      files: [`src/{${UI_LAYERS.join(',')}}/**`],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {paths: [ICON_BARREL], patterns: [DATA_LIBRARIES]},
+        ],
+      },
+    },
+    {
       files: ['src/domain/**'],
       rules: {
         'no-restricted-imports': [
           'error',
-          {patterns: ['react', 'react-*', '@react-*/*', 'axios']},
+          {
+            patterns: [
+              'react',
+              'react-*',
+              '@react-*/*',
+              ...DATA_LIBRARIES.group,
+            ],
+          },
         ],
       },
     },

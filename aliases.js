@@ -1,7 +1,6 @@
 const path = require('node:path');
 
 const SOURCE_DIRECTORIES = [
-  'assets',
   'components',
   'containers',
   'context',
@@ -13,6 +12,7 @@ const SOURCE_DIRECTORIES = [
   'routes',
   'screens',
   'services',
+  'sync',
   'theme',
   'utils',
 ];

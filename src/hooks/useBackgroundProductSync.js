@@ -5,7 +5,7 @@ import {
 } from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
-import {attachProductCache, syncProducts} from '~providers/productSync';
+import {attachProductCache, syncProducts} from '~sync/productSync';
 import {getOrderQuery, getOrdersQuery} from './useOrders';
 import useSyncSession from './useSyncSession';
 

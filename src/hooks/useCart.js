@@ -1,12 +1,22 @@
 import {useMemo} from 'react';
-import {useSelector, useStore} from 'react-redux';
-import {MAX_CART_LINES} from '~domain/cart';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
+import {isChangedLine, MAX_CART_LINES} from '~domain/cart';
 import {mergeLines} from '~domain/lineMerge';
 import {cartActions} from '~redux/reducers/cartSlice';
 
 /** Returns `selector(cart)`, and re-renders only when that value changes. */
-export const useCartSelector = (selector, isEqual) =>
-  useSelector(state => selector(state.cart), isEqual);
+export const useCartSelector = selector =>
+  useSelector(state => selector(state.cart));
+
+export const useCartProductIds = () =>
+  useSelector(
+    ({cart}) => cart.lines.map(line => line.product.id),
+    shallowEqual,
+  );
+
+/** Returns the lines whose price has changed or whose product is withdrawn. */
+export const useChangedCartLines = () =>
+  useSelector(({cart}) => cart.lines.filter(isChangedLine), shallowEqual);
 
 /** Returns the `{product, qty}` line of `productId`, or undefined. */
 export const useCartLine = productId =>

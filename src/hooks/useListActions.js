@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {useStore} from 'react-redux';
-import createListActions from '~providers/createListActions';
+import createListActions from '~redux/createListActions';
 import useDialog from './useDialog';
 
 /** Returns stable list edits. They show nothing unless a limit blocks one. */

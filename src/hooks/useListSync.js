@@ -1,8 +1,8 @@
 import {useQuery} from '@tanstack/react-query';
 import {useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
-import {restoreLists, syncLists} from '~providers/listSync';
 import {selectPendingEdits} from '~redux/selectors/listSelectors';
+import {restoreLists, syncLists} from '~sync/listSync';
 import {useScreenQuery} from './useScreenQuery';
 import useSyncSession from './useSyncSession';
 import useToast from './useToast';

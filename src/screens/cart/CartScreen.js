@@ -2,13 +2,12 @@ import {useFocusEffect} from '@react-navigation/native';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import {useCallback, useEffect, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
-import {shallowEqual} from 'react-redux';
 import EmptyView from '~components/Common/EmptyView';
 import FieldScrollView from '~components/Common/FieldScrollView';
 import AccessGate from '~containers/layouts/AccessGate';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
-import {useCartSelector} from '~hooks/useCart';
+import {useCartProductIds, useCartSelector} from '~hooks/useCart';
 import useCartRefresh from '~hooks/useCartRefresh';
 import useCheckout from '~hooks/useCheckout';
 import useIsOnline from '~hooks/useIsOnline';
@@ -30,10 +29,7 @@ const LINES_PER_BATCH = 2;
 const renderScrollView = props => <FieldScrollView {...props} />;
 
 const CartScreen = ({navigation}) => {
-  const productIds = useCartSelector(
-    cart => cart.lines.map(line => line.product.id),
-    shallowEqual,
-  );
+  const productIds = useCartProductIds();
   const isLocked = useCartSelector(cart => cart.pendingRequest !== null);
   const isOnline = useIsOnline();
   const refreshCart = useCartRefresh();

@@ -1,11 +1,9 @@
-import {shallowEqual} from 'react-redux';
 import Button from '~components/Common/Button';
 import Card from '~components/Common/Card';
 import Sheet from '~components/Common/Sheet';
 import Text from '~components/Common/Text';
-import {isChangedLine} from '~domain/cart';
 import {formatPricePerUnit, formatUnitPrice} from '~domain/money';
-import {useCartSelector} from '~hooks/useCart';
+import {useCartSelector, useChangedCartLines} from '~hooks/useCart';
 import useIsOnline from '~hooks/useIsOnline';
 import CartSubtotal from './CartSubtotal';
 
@@ -16,10 +14,7 @@ const describeChange = ({product, previousPrice}) =>
 
 const ChangeReviewSheet = ({isOpen, onConfirm, onClose}) => {
   const isOnline = useIsOnline();
-  const changedLines = useCartSelector(
-    cart => cart.lines.filter(isChangedLine),
-    shallowEqual,
-  );
+  const changedLines = useChangedCartLines();
   const hasLinesToOrder = useCartSelector(cart =>
     cart.lines.some(line => line.product.active),
   );

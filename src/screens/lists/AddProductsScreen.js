@@ -1,6 +1,7 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import {useState} from 'react';
 import IconButton from '~components/Common/IconButton';
+import ListGate from '~containers/layouts/ListGate';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
 import ProductResults from '~containers/ProductResults';
@@ -9,7 +10,6 @@ import useAddToList from '~hooks/useAddToList';
 import useListActions from '~hooks/useListActions';
 import {useListName} from '~hooks/useLists';
 import useToast from '~hooks/useToast';
-import ListGate from './ListGate';
 import ListTotalBar from './ListTotalBar';
 
 const AddProductsScreen = ({navigation, route}) => {

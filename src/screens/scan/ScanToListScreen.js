@@ -1,7 +1,7 @@
+import ListGate from '~containers/layouts/ListGate';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
 import {useListName} from '~hooks/useLists';
-import ListGate from '~screens/lists/ListGate';
 import Scanner from './Scanner';
 
 const TITLE = 'Scan to list';

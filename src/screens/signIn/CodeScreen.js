@@ -1,76 +1,52 @@
-import {useMutation} from '@tanstack/react-query';
 import {useRef, useState} from 'react';
 import Button from '~components/Common/Button';
 import CodeInput from '~components/SignIn/CodeInput';
 import SignInStepLayout from '~containers/layouts/SignInStepLayout';
 import {SIGN_IN_CODE_LENGTH} from '~domain/signIn';
-import useSignIn from '~hooks/useSignIn';
-import useToast from '~hooks/useToast';
+import useCodeVerification from '~hooks/useCodeVerification';
 
 const CodeScreen = ({route}) => {
   const {email} = route.params;
-  const {requestCode, verifyCode} = useSignIn();
-  const {showToast} = useToast();
   const inputRef = useRef(null);
   const [code, setCode] = useState('');
-  const [error, setError] = useState(null);
 
   const clearCode = () => {
     inputRef.current?.clear();
     setCode('');
   };
 
-  const verification = useMutation({
-    mutationFn: enteredCode => verifyCode({email, code: enteredCode}),
-    onError: failure => {
-      setError(failure);
-      // Full cells take no more digits. After any other failure the code is still good.
-      if (failure.fields?.code) {
-        clearCode();
-      }
-    },
-  });
-
-  const resend = useMutation({
-    mutationFn: () => requestCode(email),
-    onSuccess: () => {
-      clearCode();
-      setError(null);
-      showToast({message: "We've sent a new code"});
-    },
-    onError: setError,
-  });
+  // A full input takes no more digits, so an invalid code is cleared.
+  const verification = useCodeVerification(email, clearCode);
 
   const handleChangeText = text => {
     setCode(text);
-    setError(null);
+    verification.clearError();
   };
 
-  const codeError = error?.fields?.code;
   return (
     <SignInStepLayout
       title="Check your email"
       instructions={`We've sent a code to ${email}. It lasts 10 minutes.`}
-      error={codeError ? null : error?.message}
+      error={verification.formError}
       action={
         <Button
           label="Continue"
           disabled={code.length < SIGN_IN_CODE_LENGTH}
-          isBusy={verification.isPending}
-          onPress={() => verification.mutate(code)}
+          isBusy={verification.isVerifying}
+          onPress={() => verification.submitCode(code)}
         />
       }>
       <CodeInput
         ref={inputRef}
-        error={codeError}
+        error={verification.codeError}
         onChangeText={handleChangeText}
-        onFilled={enteredCode => verification.mutate(enteredCode)}
+        onFilled={verification.submitCode}
       />
       <Button
         label="Send a new code"
         variant="plain"
-        isBusy={resend.isPending}
-        onPress={() => resend.mutate()}
+        isBusy={verification.isResending}
+        onPress={verification.resendCode}
       />
     </SignInStepLayout>
   );

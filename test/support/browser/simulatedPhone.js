@@ -1,9 +1,9 @@
-import createListActions from '../../../src/providers/createListActions';
-import {restoreLists, syncLists} from '../../../src/providers/listSync';
+import createListActions from '../../../src/redux/createListActions';
 import {selectLists} from '../../../src/redux/selectors/listSelectors';
 import openStore from '../../../src/redux/store';
 import createApiClient from '../../../src/services/apiClient';
 import ApiError from '../../../src/services/ApiError';
+import {restoreLists, syncLists} from '../../../src/sync/listSync';
 import {getUserScope} from '../../../src/utils/storageKeys';
 import {API_URL} from './apiDriver';
 

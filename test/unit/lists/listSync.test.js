@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {syncLists} from '~providers/listSync';
 import ApiError from '~services/ApiError';
 import {readListSnapshot} from '~services/listCache';
+import {syncLists} from '~sync/listSync';
 import {getCacheKey} from '~utils/storageKeys';
 import {openSession} from './support';
 

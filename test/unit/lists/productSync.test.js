@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {attachProductCache, syncProducts} from '~providers/productSync';
 import {cartActions} from '~redux/reducers/cartSlice';
 import {listActions} from '~redux/reducers/listsSlice';
 import {readProducts} from '~services/productCache';
+import {attachProductCache, syncProducts} from '~sync/productSync';
 import {buildProduct} from '../../support/fixtures';
 import {buildLines, openSession} from './support';
 

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import createListActions from '~providers/createListActions';
+import createListActions from '~redux/createListActions';
 import openStore from '~redux/store';
 
 beforeEach(() => AsyncStorage.clear());

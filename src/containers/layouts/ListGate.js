@@ -2,15 +2,15 @@ import {useNavigation} from '@react-navigation/native';
 import ClipboardX from 'lucide-react-native/icons/clipboard-x';
 import EmptyView from '~components/Common/EmptyView';
 import Skeleton from '~components/Common/Skeleton';
-import AccessGate from '~containers/layouts/AccessGate';
 import {useAreListsRestored, useListName} from '~hooks/useLists';
+import AccessGate from './AccessGate';
 
 /** Renders `children` while the user is signed in and `listId` exists. */
 const ListGate = ({listId, children}) => {
   const navigation = useNavigation();
   const isRestored = useAreListsRestored();
   const isPresent = useListName(listId) !== undefined;
-  const absence = isRestored ? (
+  const fallback = isRestored ? (
     <EmptyView
       icon={ClipboardX}
       title="This list isn't here"
@@ -22,7 +22,7 @@ const ListGate = ({listId, children}) => {
   );
   return (
     <AccessGate purpose="keep lists" requiresAccount={false}>
-      {isPresent ? children : absence}
+      {isPresent ? children : fallback}
     </AccessGate>
   );
 };
