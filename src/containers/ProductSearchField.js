@@ -13,8 +13,14 @@ const DEBOUNCE_MS = 200;
  * Holds the typed text, so that a keystroke re-renders nothing else, and passes
  * it to `onSearch` when typing pauses. `ref` has `setSearch(text)` and `focus()`.
  */
-const ProductSearchField = ({ref, onSearch, onSubmit, ...props}) => {
-  const [text, setText] = useState('');
+const ProductSearchField = ({
+  ref,
+  initialSearch = '',
+  onSearch,
+  onSubmit,
+  ...props
+}) => {
+  const [text, setText] = useState(initialSearch);
   const inputRef = useRef(null);
   const reportSearch = useEffectEvent(() => onSearch(text.trim()));
 

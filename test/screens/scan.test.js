@@ -218,6 +218,16 @@ describe('continuous mode', () => {
     expect(screen.getByText('To “Van”')).toBeVisible();
   });
 
+  it("carries an unknown product code into the list's search", async () => {
+    mockCode('RCB-B32', []);
+    await openScanToNewList('Van');
+    await showCode('RCB-B32');
+
+    await press('Search the catalogue');
+
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('RCB-B32');
+  });
+
   it('ignores the camera behind a sheet', async () => {
     await openContinuousScan();
     await press('Type a code');
