@@ -1,20 +1,18 @@
 import {useMutation} from '@tanstack/react-query';
+import {createDeletedProduct} from '~domain/offlineProducts';
 import {fetchProductsById} from '~services/productService';
 import useApi from './useApi';
 import useDeviceProducts from './useDeviceProducts';
 import useDialog from './useDialog';
 
 /** A product that the server does not return is treated as withdrawn. */
-const toCurrentLine = ({productId, code, name, unit, qty}, products) => ({
-  qty,
-  product: products.find(({id}) => id === productId) ?? {
-    id: productId,
-    code,
-    name,
-    unit,
-    active: false,
-  },
-});
+const toCurrentLine = (line, products) => {
+  const {productId, code, name, unit, unitPrice, qty} = line;
+  const product =
+    products.find(({id}) => id === productId) ??
+    createDeletedProduct(productId, {code, name, unit, price: unitPrice});
+  return {product, qty};
+};
 
 /**
  * Converts the priced lines of an order or a quote to `{product, qty}` lines at

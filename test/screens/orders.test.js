@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {readProducts} from '~services/productCache';
 import {
   buildAccount,
   buildOrder,
@@ -93,6 +94,17 @@ describe('orders', () => {
     expect(
       await screen.findByText("Couldn't get today's prices"),
     ).toBeOnTheScreen();
+  });
+
+  it('keeps the product cache readable after reordering a deleted product', async () => {
+    server.onGet('/products').networkError();
+    await openOrder();
+    server.onGet('/products').reply(200, {items: []});
+
+    await press('Reorder');
+    await screen.findByText('10 × Double socket: no longer sold');
+
+    expect(await readProducts('user-1')).toMatchObject({1: {active: false}});
   });
 
   it('names a line that it could not reorder', async () => {
