@@ -23,7 +23,6 @@ const createDevice = initialState => {
   return {
     /** `{title, text}` and `{title, mimeType, fileName, content}`, oldest first. */
     shares: [],
-    reportedErrors: [],
     getState: () => state,
     setState: changes => {
       state = {...state, ...changes};

@@ -27,10 +27,9 @@ const createFiles = contents => ({
     contents.set(fileName, text);
     return fileName;
   },
-  downloadFile: async ({url, headers, fileName, onProgress}) => {
+  downloadFile: async ({url, headers, fileName}) => {
     const response = await fetch(url, {headers});
     const bytes = new Uint8Array(await response.arrayBuffer());
-    onProgress?.(bytes.length, bytes.length);
     contents.set(fileName, bytes);
     return {
       path: fileName,
@@ -66,7 +65,7 @@ const createStandIns = ({apiUrl, initialState, onShareFile}) => {
     },
     crashReporter: {
       setUserId: () => {},
-      recordError: error => device.reportedErrors.push(error),
+      recordError: error => console.warn(error),
     },
     share: {
       shareText: async share => {

@@ -6,7 +6,7 @@ import {ROOT_DIRECTORY} from './runPython.mjs';
 
 const POLL_INTERVAL_MS = 250;
 
-export const API_PORT = process.env.API_PORT ?? '8000';
+const API_PORT = process.env.API_PORT ?? '8000';
 const PREVIEW_PORT = process.env.PREVIEW_PORT ?? '5173';
 
 const waitForUrl = async url => {

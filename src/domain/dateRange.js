@@ -1,5 +1,6 @@
 import dayjs from 'dayjs';
 import customParseFormat from 'dayjs/plugin/customParseFormat';
+import {formatIsoDate} from '~utils/dates';
 
 dayjs.extend(customParseFormat);
 
@@ -77,6 +78,6 @@ export const validateDateRange = range => {
     return {errors: {to: 'Choose 12 months or less'}};
   }
   return {
-    values: {from: from.format('YYYY-MM-DD'), to: to.format('YYYY-MM-DD')},
+    values: {from: formatIsoDate(from), to: formatIsoDate(to)},
   };
 };

@@ -1,7 +1,7 @@
-import dayjs from 'dayjs';
 import Joi from 'joi';
+import {formatIsoDate} from '~utils/dates';
 import {validateDateRange} from './dateRange';
-import {validateForm} from './validateForm';
+import {MAX_LENGTH_MESSAGE, validateForm} from './validateForm';
 
 const MAX_NOMINAL_CODE_LENGTH = 10;
 
@@ -75,7 +75,7 @@ const createCodeSchema = (name, maxLength) =>
     .max(maxLength)
     .messages({
       'string.empty': `Enter the ${name}`,
-      'string.max': `Use ${maxLength} characters or fewer`,
+      'string.max': MAX_LENGTH_MESSAGE,
     });
 
 const validateCodes = ({maxSupplierLength}, codes) =>
@@ -104,7 +104,7 @@ export const validateExport = (
   now = Date.now(),
 ) => {
   if (type === 'catalogue') {
-    const today = dayjs(now).format('YYYY-MM-DD');
+    const today = formatIsoDate(now);
     const params = {boughtBefore: isBoughtBefore};
     return {request: buildRequest(type, format, params, today)};
   }

@@ -1,9 +1,9 @@
 import Joi from 'joi';
-import {validateForm} from './validateForm';
+import {MAX_LENGTH_MESSAGE, validateForm} from './validateForm';
 
-export const MAX_ADDRESS_LENGTH = 300;
-export const MAX_PO_LENGTH = 40;
-export const MAX_NOTES_LENGTH = 500;
+const MAX_ADDRESS_LENGTH = 300;
+const MAX_PO_LENGTH = 40;
+const MAX_NOTES_LENGTH = 500;
 
 /** The form that the cart and quote acceptance share. */
 export const EMPTY_FULFILMENT = {
@@ -24,7 +24,7 @@ const createOptionalText = maxLength =>
     .trim()
     .allow('')
     .max(maxLength)
-    .messages({'*': `Use ${maxLength} characters or fewer`});
+    .messages({'string.max': MAX_LENGTH_MESSAGE});
 
 const REFERENCE_KEYS = {
   fulfilment: Joi.string(),
@@ -39,13 +39,10 @@ const SCHEMAS = {
   }),
   delivery: Joi.object({
     ...REFERENCE_KEYS,
-    address: Joi.string()
-      .trim()
-      .max(MAX_ADDRESS_LENGTH)
-      .messages({
-        'string.empty': 'Enter the site address',
-        'string.max': `Use ${MAX_ADDRESS_LENGTH} characters or fewer`,
-      }),
+    address: Joi.string().trim().max(MAX_ADDRESS_LENGTH).messages({
+      'string.empty': 'Enter the site address',
+      'string.max': MAX_LENGTH_MESSAGE,
+    }),
     postcode: Joi.string()
       .trim()
       .uppercase()

@@ -1,10 +1,11 @@
 import Joi from 'joi';
 import formatCount from '~utils/formatCount';
 import {calculateSubtotal, formatMoney} from './money';
+import {MAX_LENGTH_MESSAGE} from './validateForm';
 
 export const MAX_LIST_COUNT = 200;
 export const MAX_LIST_LINES = 500;
-export const MAX_LIST_NAME_LENGTH = 60;
+const MAX_LIST_NAME_LENGTH = 60;
 
 // Control characters and unpaired surrogates, which the API cannot store.
 const UNSTORABLE_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
@@ -16,7 +17,7 @@ export const listNameFormSchema = Joi.object({
     .max(MAX_LIST_NAME_LENGTH)
     .messages({
       'string.empty': 'Enter a name for the list',
-      'string.max': `Use ${MAX_LIST_NAME_LENGTH} characters or fewer`,
+      'string.max': MAX_LENGTH_MESSAGE,
     }),
 });
 

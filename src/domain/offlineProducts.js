@@ -1,4 +1,4 @@
-export const MAX_OFFLINE_PRODUCTS = 5000;
+const MAX_OFFLINE_PRODUCTS = 5000;
 
 const DELETED_PRODUCT = {
   code: 'No code',

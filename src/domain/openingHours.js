@@ -1,6 +1,6 @@
 import dayjs from 'dayjs';
+import {formatIsoDate} from '~utils/dates';
 
-const DATE_FORMAT = 'YYYY-MM-DD';
 const CLOSING_SOON_MINUTES = 30;
 const DAYS_PER_WEEK = 7;
 const MONDAY_FIRST_DAYS = [1, 2, 3, 4, 5, 6, 0];
@@ -15,7 +15,7 @@ const getWeeklyPeriods = (store, day) =>
 const getExceptionPeriods = exception => (exception.open ? [exception] : []);
 
 const findException = (store, date) => {
-  const dateText = date.format(DATE_FORMAT);
+  const dateText = formatIsoDate(date);
   return store.hoursExceptions.find(exception => exception.date === dateText);
 };
 
@@ -64,7 +64,7 @@ export const getOpeningStatus = (store, timestamp) => {
   const period = periods.find(({open, close}) => open <= time && time < close);
 
   if (period) {
-    const closesAt = dayjs(`${now.format(DATE_FORMAT)}T${period.close}`);
+    const closesAt = dayjs(`${formatIsoDate(now)}T${period.close}`);
     const isClosingSoon =
       closesAt.diff(now, 'minute', true) <= CLOSING_SOON_MINUTES;
     return {
@@ -105,7 +105,7 @@ export const listWeeklyHours = (store, timestamp) => {
 
 /** Returns the `{dayName, hours, reason}` of each exception from today on. */
 export const listUpcomingExceptions = (store, timestamp) => {
-  const today = dayjs(timestamp).format(DATE_FORMAT);
+  const today = formatIsoDate(timestamp);
   return store.hoursExceptions
     .filter(({date}) => date >= today)
     .map(exception => ({

@@ -1,3 +1,6 @@
+/** A joi message template for `string.max`. */
+export const MAX_LENGTH_MESSAGE = 'Use {#limit} characters or fewer';
+
 /**
  * Validates `form` against a joi object schema. Returns either the converted
  * `values`, without unknown keys, or one message per field in `errors`.

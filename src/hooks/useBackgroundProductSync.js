@@ -6,6 +6,7 @@ import {
 import {useEffect} from 'react';
 import {shallowEqual, useSelector} from 'react-redux';
 import {attachProductCache, syncProducts} from '~sync/productSync';
+import {useAreListsRestored} from './useLists';
 import {getOrderQuery, getOrdersQuery} from './useOrders';
 import useSyncSession from './useSyncSession';
 
@@ -56,9 +57,7 @@ const useBackgroundProductSync = () => {
   const session = useSyncSession();
   const {data: orderProductIds = [], dataUpdatedAt} =
     useRecentOrderProductIds(session);
-  const isRestored = useSelector(
-    state => state.offlineProducts.isRestored && state.lists.isRestored,
-  );
+  const isRestored = useAreListsRestored();
   const triggers = useSelector(
     ({lists, offlineProducts}) => [
       lists.syncedAt,

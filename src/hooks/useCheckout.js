@@ -8,6 +8,7 @@ import {getFulfilmentErrors, validateFulfilment} from '~domain/fulfilment';
 import {cartActions} from '~redux/reducers/cartSlice';
 import {useCartActions, useCartSelector} from './useCart';
 import useCartRefresh from './useCartRefresh';
+import useOrderConfirmation from './useOrderConfirmation';
 import useOrderRequest from './useOrderRequest';
 import useToast from './useToast';
 
@@ -19,6 +20,7 @@ const useCheckout = () => {
   const dispatch = useDispatch();
   const {getCart} = useCartActions();
   const refreshCart = useCartRefresh();
+  const showOrderConfirmation = useOrderConfirmation();
   const {showToast} = useToast();
   const [fieldErrors, setFieldErrors] = useState({});
   const [refusal, setRefusal] = useState(null);
@@ -30,14 +32,6 @@ const useCheckout = () => {
   );
 
   const hasChangedLines = () => getCart().lines.some(isChangedLine);
-
-  const handleCreated = order => {
-    if (navigation.isFocused()) {
-      navigation.replace('OrderConfirmation', {order});
-    } else {
-      showToast({message: `Order ${order.number} submitted`});
-    }
-  };
 
   const handleRefused = async error => {
     if (CHANGED_PRODUCT_CODES.includes(error.code)) {
@@ -55,7 +49,7 @@ const useCheckout = () => {
   };
 
   const {isSending, startRequest, retryRequest} = useOrderRequest({
-    onCreated: handleCreated,
+    onCreated: showOrderConfirmation,
     onRefused: handleRefused,
   });
 

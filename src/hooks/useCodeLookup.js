@@ -1,7 +1,7 @@
 import {useQueryClient} from '@tanstack/react-query';
 import {useCallback, useRef, useState} from 'react';
 import {normalizeBarcode} from '~domain/barcodes';
-import {fetchProductsByCode} from '~services/catalogueService';
+import {fetchProductsByCode} from '~services/productService';
 import useApi from './useApi';
 import useDeviceProducts from './useDeviceProducts';
 import useIsOnline from './useIsOnline';

@@ -1,10 +1,11 @@
-import {useMemo, useRef} from 'react';
+import {useMemo} from 'react';
 import {layOutCables} from '~domain/electrical/conduitLayout';
 import {
   addCable,
   evaluateConduitFillForm,
   resolveCables,
 } from '~domain/electrical/forms/conduitFillForm';
+import useStableCallback from './useStableCallback';
 import useToast from './useToast';
 import useToolInputs from './useToolInputs';
 
@@ -19,12 +20,10 @@ const useConduitFill = () => {
     [boreMm, inputs.cables],
   );
 
-  const addToCables = cable =>
-    changeInputs({cables: addCable(inputs.cables, cable)});
-
   // Undo runs after later edits, so it must not use an earlier render's inputs.
-  const addToCablesRef = useRef(addToCables);
-  addToCablesRef.current = addToCables;
+  const addToCables = useStableCallback(cable =>
+    changeInputs({cables: addCable(inputs.cables, cable)}),
+  );
 
   const changeCount = (index, count) =>
     changeInputs({
@@ -39,7 +38,7 @@ const useConduitFill = () => {
     showToast({
       message: `Removed ${evaluation.cables[index].name}`,
       actionLabel: 'Undo',
-      onAction: () => addToCablesRef.current(removed),
+      onAction: () => addToCables(removed),
     });
   };
 

@@ -3,6 +3,7 @@ import {useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import {selectPendingEdits} from '~redux/selectors/listSelectors';
 import {restoreLists, syncLists} from '~sync/listSync';
+import {useListsSyncedAt, useRefusalMessages} from './useLists';
 import {useScreenQuery} from './useScreenQuery';
 import useSyncSession from './useSyncSession';
 import useToast from './useToast';
@@ -33,8 +34,10 @@ export const useListSyncStatus = () => {
   const {dataUpdatedAt, errorUpdatedAt, isFetching, refetch} = useQuery(
     useSyncQueryOptions(),
   );
+  const syncedAt = useListsSyncedAt();
+
   return {
-    dataUpdatedAt: useSelector(state => state.lists.syncedAt),
+    dataUpdatedAt: syncedAt,
     isRefetchError: errorUpdatedAt > dataUpdatedAt,
     isFetching,
     refetch,
@@ -43,9 +46,7 @@ export const useListSyncStatus = () => {
 
 const useRefusalToast = () => {
   const {showToast} = useToast();
-  const refusalCount = useSelector(
-    state => state.listEdits.refusalMessages.length,
-  );
+  const refusalCount = useRefusalMessages().length;
   const previousCountRef = useRef(refusalCount);
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import {listBranchesFrom} from '~domain/branches';
-import {fetchProduct} from '~services/catalogueService';
+import {fetchProduct} from '~services/productService';
 import withFallbackData from '~utils/withFallbackData';
 import useApi from './useApi';
 import useBranches from './useBranches';

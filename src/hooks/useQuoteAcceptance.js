@@ -10,6 +10,7 @@ import {
 } from '~domain/fulfilment';
 import {acceptQuote} from '~services/quoteService';
 import useApi from './useApi';
+import useOrderConfirmation from './useOrderConfirmation';
 import {useCacheNewOrder} from './useOrders';
 import {useUserPreference} from './usePreference';
 import useToast from './useToast';
@@ -26,6 +27,7 @@ const useQuoteAcceptance = quoteId => {
   const navigation = useNavigation();
   const queryClient = useQueryClient();
   const cacheNewOrder = useCacheNewOrder();
+  const showOrderConfirmation = useOrderConfirmation();
   const {showToast} = useToast();
   const [drafts, setDrafts] = useUserPreference('quoteDrafts', {});
   const [errors, setErrors] = useState({});
@@ -33,11 +35,7 @@ const useQuoteAcceptance = quoteId => {
 
   const handleAccepted = order => {
     cacheNewOrder(order);
-    if (navigation.isFocused()) {
-      navigation.replace('OrderConfirmation', {order});
-    } else {
-      showToast({message: `Order ${order.number} submitted`});
-    }
+    showOrderConfirmation(order);
     setDrafts(otherDrafts);
     queryClient.setQueryData(['quotes', quoteId], quote => ({
       ...quote,

@@ -4,7 +4,8 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import {useCallback, useMemo, useRef} from 'react';
+import {useMemo} from 'react';
+import useStableCallback from './useStableCallback';
 
 export const CURSOR_PAGING = {
   initialPageParam: null,
@@ -14,21 +15,14 @@ export const CURSOR_PAGING = {
 /** Screens stay mounted, so a stale query is refetched when one regains focus. */
 const useRefetchOnFocus = queryKey => {
   const queryClient = useQueryClient();
-  const queryKeyRef = useRef(queryKey);
-  queryKeyRef.current = queryKey;
 
   useFocusEffect(
-    useCallback(() => {
+    useStableCallback(() => {
       queryClient.refetchQueries(
-        {
-          queryKey: queryKeyRef.current,
-          exact: true,
-          stale: true,
-          type: 'active',
-        },
+        {queryKey, exact: true, stale: true, type: 'active'},
         {cancelRefetch: false},
       );
-    }, [queryClient]),
+    }),
   );
 };
 

@@ -1,6 +1,7 @@
 /* global btoa */
 import BlobUtil from 'react-native-blob-util';
 import RNFS from 'react-native-fs';
+import createIdleTimer from '~utils/createIdleTimer';
 
 /** Replaces path separators and URL delimiters in `fileName`. */
 const getCachePath = fileName =>
@@ -30,30 +31,15 @@ const deleteFile = async path => {
 
 /**
  * Saves the response body, whatever its status. Rejects on a network failure,
- * or after `timeoutMs` without data. While the response has no Content-Length,
- * `onProgress` receives 0 and -1.
+ * or after `timeoutMs` without data.
  */
-const downloadFile = async ({
-  url,
-  headers,
-  fileName,
-  timeoutMs,
-  onProgress,
-}) => {
+const downloadFile = async ({url, headers, fileName, timeoutMs}) => {
   const path = getCachePath(fileName);
   const task = BlobUtil.config({path}).fetch('GET', url, headers);
 
   // The library's timeout option does not cover reading a file on Android.
-  let idleTimer;
-  const restartIdleTimer = () => {
-    clearTimeout(idleTimer);
-    idleTimer = setTimeout(() => task.cancel(), timeoutMs);
-  };
-  restartIdleTimer();
-  task.progress((receivedBytes, totalBytes) => {
-    restartIdleTimer();
-    onProgress?.(receivedBytes, totalBytes);
-  });
+  const idleTimer = createIdleTimer(timeoutMs, () => task.cancel());
+  task.progress(idleTimer.restart);
 
   try {
     const info = (await task).info();
@@ -66,7 +52,7 @@ const downloadFile = async ({
     await deleteFile(path);
     throw error;
   } finally {
-    clearTimeout(idleTimer);
+    idleTimer.stop();
   }
 };
 

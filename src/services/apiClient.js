@@ -2,7 +2,7 @@ import axios from 'axios';
 import ApiError from './ApiError';
 import {getPayloadSchema} from './payloadSchemas';
 
-const REQUEST_TIMEOUT_MS = 15000;
+export const REQUEST_TIMEOUT_MS = 15000;
 
 const validatePayload = (payload, schemaName) =>
   getPayloadSchema(schemaName).required().validate(payload, {convert: false})

@@ -1,9 +1,7 @@
 import {countCsvRows} from '~domain/csv';
+import createIdleTimer from '~utils/createIdleTimer';
+import {REQUEST_TIMEOUT_MS} from './apiClient';
 import ApiError from './ApiError';
-
-// A whole catalogue takes longer than the client's timeout, so only a pause in
-// the data ends an export.
-const IDLE_TIMEOUT_MS = 15000;
 
 const parseErrorBody = text => {
   try {
@@ -29,13 +27,10 @@ export const fetchExport = async (
   {type, params},
   {abortController, onProgress},
 ) => {
-  let idleTimer;
-  const restartIdleTimer = () => {
-    clearTimeout(idleTimer);
-    idleTimer = setTimeout(() => abortController.abort(), IDLE_TIMEOUT_MS);
-  };
-
-  restartIdleTimer();
+  // A whole catalogue outlasts the request timeout, so it limits idle time only.
+  const idleTimer = createIdleTimer(REQUEST_TIMEOUT_MS, () =>
+    abortController.abort(),
+  );
   const {status, text, rowCount} = await api
     .get(`/exports/${type}`, {
       params,
@@ -44,11 +39,11 @@ export const fetchExport = async (
       timeout: 0,
       transformResponse,
       onDownloadProgress: ({loaded}) => {
-        restartIdleTimer();
+        idleTimer.restart();
         onProgress(loaded);
       },
     })
-    .finally(() => clearTimeout(idleTimer));
+    .finally(idleTimer.stop);
 
   if (status === 204) {
     return null;

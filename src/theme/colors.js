@@ -59,10 +59,8 @@ export const darkColors = {
 };
 
 /**
- * Returns the foreground and fill colours of a status tone.
+ * Returns the background colour of a status tone.
  * @param {'neutral' | 'success' | 'error' | 'warning' | 'info'} tone
  */
-export const getToneColors = (colors, tone) =>
-  tone === 'neutral'
-    ? {foreground: colors.textSecondary, fill: colors.surfaceMuted}
-    : {foreground: colors[tone], fill: colors[`${tone}Fill`]};
+export const getToneFill = (colors, tone) =>
+  tone === 'neutral' ? colors.surfaceMuted : colors[`${tone}Fill`];

@@ -3,6 +3,9 @@ import dayjs from 'dayjs';
 /** Formats a date: "4 Jan 2027". */
 export const formatDate = date => dayjs(date).format('D MMM YYYY');
 
+/** Formats a date as the API does: "2027-01-04". */
+export const formatIsoDate = date => dayjs(date).format('YYYY-MM-DD');
+
 /** Formats a timestamp: "Today 07:42", "Yesterday 16:05", "4 Jan 09:30". */
 export const formatDateTime = (timestamp, now = Date.now()) => {
   const time = dayjs(timestamp);

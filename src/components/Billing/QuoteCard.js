@@ -6,10 +6,10 @@ import Card from '~components/Common/Card';
 import Icon from '~components/Common/Icon';
 import SplitRow from '~components/Common/SplitRow';
 import Text from '~components/Common/Text';
-import {formatMoney} from '~domain/money';
 import {describeExpiry, describeQuoteStatus} from '~domain/quotes';
 import {spacing} from '~theme/metrics';
 import formatCount from '~utils/formatCount';
+import CardAmount from './CardAmount';
 
 const QuoteCard = ({quote, onOpen}) => {
   const expiry = describeExpiry(quote);
@@ -35,12 +35,7 @@ const QuoteCard = ({quote, onOpen}) => {
             {expiry.label}
           </Text>
         </View>
-        <Text weight="semibold">
-          {formatMoney(quote.total)}{' '}
-          <Text variant="caption" color="textSecondary">
-            ex VAT
-          </Text>
-        </Text>
+        <CardAmount amount={quote.total} />
       </SplitRow>
     </Card>
   );

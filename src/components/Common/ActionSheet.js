@@ -4,7 +4,7 @@ import LinkRow from './LinkRow';
 import Sheet from './Sheet';
 
 /**
- * A menu of `{label, icon, description?, isDestructive?, onPress}`. An action
+ * A menu of `{label, icon, isDestructive?, onPress}`. An action
  * runs once the sheet has closed, so it may open a dialog or the share sheet.
  */
 const ActionSheet = ({isOpen, title, actions, onClose}) => {
@@ -27,7 +27,6 @@ const ActionSheet = ({isOpen, title, actions, onClose}) => {
           <LinkRow
             key={action.label}
             title={action.label}
-            subtitle={action.description}
             icon={action.icon}
             tone={action.isDestructive ? 'error' : 'neutral'}
             chevron={null}

@@ -1,12 +1,12 @@
 import {StyleSheet, View} from 'react-native';
 import useColors from '~hooks/useColors';
-import {getToneColors} from '~theme/colors';
+import {getToneFill} from '~theme/colors';
 import {radius, spacing} from '~theme/metrics';
 import Icon from './Icon';
 import Text from './Text';
 
 const Badge = ({label, tone = 'neutral', icon, style}) => {
-  const {fill} = getToneColors(useColors(), tone);
+  const fill = getToneFill(useColors(), tone);
   const color = tone === 'neutral' ? 'textSecondary' : tone;
   return (
     <View style={[styles.badge, {backgroundColor: fill}, style]}>

@@ -1,6 +1,7 @@
 import {ScrollView, StyleSheet, View} from 'react-native';
 import useAnnouncement from '~hooks/useAnnouncement';
 import useColors from '~hooks/useColors';
+import {getToneFill} from '~theme/colors';
 import {radius, spacing} from '~theme/metrics';
 import Button from './Button';
 import Icon from './Icon';
@@ -15,7 +16,7 @@ const EmptyView = ({
   action,
   children,
 }) => {
-  const colors = useColors();
+  const fill = getToneFill(useColors(), tone);
   useAnnouncement(title);
   return (
     <ScrollView
@@ -23,7 +24,7 @@ const EmptyView = ({
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
-      <View style={[styles.circle, {backgroundColor: colors[`${tone}Fill`]}]}>
+      <View style={[styles.circle, {backgroundColor: fill}]}>
         <Icon glyph={icon} color={tone} size={40} />
       </View>
       <Text role="heading" variant="screenTitle" align="center">

@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import useColors from '~hooks/useColors';
-import {getToneColors} from '~theme/colors';
+import {getToneFill} from '~theme/colors';
 import {radius, sizes} from '~theme/metrics';
 import Icon from './Icon';
 
 const IconTile = ({icon, tone = 'neutral'}) => {
-  const {fill} = getToneColors(useColors(), tone);
+  const fill = getToneFill(useColors(), tone);
   return (
     <View style={[styles.tile, {backgroundColor: fill}]}>
       <Icon glyph={icon} color={tone === 'neutral' ? 'text' : tone} size={22} />

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View} from 'react-native';
 import useAnnouncement from '~hooks/useAnnouncement';
 import useColors from '~hooks/useColors';
+import {getToneFill} from '~theme/colors';
 import {radius, spacing} from '~theme/metrics';
 import Icon from './Icon';
 import Text from './Text';
@@ -16,11 +17,10 @@ const Notice = ({
   onAction,
   style,
 }) => {
-  const colors = useColors();
+  const fill = getToneFill(useColors(), tone);
   useAnnouncement(message);
   return (
-    <View
-      style={[styles.notice, {backgroundColor: colors[`${tone}Fill`]}, style]}>
+    <View style={[styles.notice, {backgroundColor: fill}, style]}>
       <Icon glyph={icon} color={tone} />
       <Text variant="label" color={tone} style={styles.message}>
         {message}

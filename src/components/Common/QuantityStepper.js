@@ -21,22 +21,16 @@ const MAX_INPUT_FONT_SCALE = 1.2;
  * Valid text is reported at once, so a tap on the main action with the keyboard
  * open uses it. Invalid text shows an error and restores the initial value.
  */
-const QuantityStepper = ({
-  value,
-  onChange,
-  itemName,
-  max = MAX_QUANTITY,
-  disabled = false,
-}) => {
+const QuantityStepper = ({value, onChange, itemName, disabled = false}) => {
   const colors = useColors();
   const {fieldRef, reportFocus, reportBlur} = useFieldReveal();
   const [draft, setDraft] = useState(null);
-  const isInvalid = Boolean(draft?.text) && !parseQuantity(draft.text, max);
+  const isInvalid = Boolean(draft?.text) && !parseQuantity(draft.text);
   const nameSuffix = itemName ? ` of ${itemName}` : '';
 
   const handleChangeText = text => {
     const initialValue = draft?.initialValue ?? value;
-    const nextValue = parseQuantity(text, max) ?? initialValue;
+    const nextValue = parseQuantity(text) ?? initialValue;
     setDraft({text, initialValue});
     if (nextValue !== value) {
       onChange(nextValue);
@@ -85,11 +79,13 @@ const QuantityStepper = ({
         <IconButton
           label={`Increase quantity${nameSuffix}`}
           icon={Plus}
-          disabled={disabled || value >= max}
+          disabled={disabled || value >= MAX_QUANTITY}
           onPress={() => stepBy(1)}
         />
       </View>
-      <FieldMessage error={isInvalid ? `Enter 1 to ${max}` : null} />
+      <FieldMessage
+        error={isInvalid ? `Enter ${MIN_QUANTITY} to ${MAX_QUANTITY}` : null}
+      />
     </View>
   );
 };

@@ -24,7 +24,6 @@ const SelectField = ({
   sheetHeader,
   error,
   hint,
-  style,
 }) => {
   const colors = useColors();
   const [isOpen, setIsOpen] = useState(false);
@@ -33,12 +32,7 @@ const SelectField = ({
   const displayText = valueLabel ?? selectedOption?.label ?? 'Choose';
 
   return (
-    <LabelledField
-      ref={fieldRef}
-      label={label}
-      error={error}
-      hint={hint}
-      style={style}>
+    <LabelledField ref={fieldRef} label={label} error={error} hint={hint}>
       <Touchable
         aria-label={`${label}, ${displayText}`}
         onPress={() => setIsOpen(true)}

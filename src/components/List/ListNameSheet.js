@@ -1,9 +1,9 @@
-import {useRef, useState} from 'react';
 import Button from '~components/Common/Button';
 import Sheet from '~components/Common/Sheet';
 import TextField from '~components/Common/TextField';
 import {listNameFormSchema} from '~domain/lists';
 import useForm from '~hooks/useForm';
+import useSheetResult from '~hooks/useSheetResult';
 
 /**
  * Opens when mounted. Once it has closed it calls `onClosed`, and then
@@ -16,30 +16,22 @@ const ListNameSheet = ({
   onSubmit,
   onClosed,
 }) => {
-  const [isOpen, setIsOpen] = useState(true);
-  const submittedNameRef = useRef(null);
+  const {sheetProps, closeWithResult} = useSheetResult(name => {
+    onClosed();
+    if (name) {
+      onSubmit(name);
+    }
+  });
   const {getFieldProps, submitForm} = useForm({
     schema: listNameFormSchema,
     initialValues: {name: initialName},
-    onSubmit: ({name}) => {
-      submittedNameRef.current = name;
-      setIsOpen(false);
-    },
+    onSubmit: ({name}) => closeWithResult(name),
   });
-
-  const handleClosed = () => {
-    onClosed();
-    if (submittedNameRef.current) {
-      onSubmit(submittedNameRef.current);
-    }
-  };
 
   return (
     <Sheet
-      isOpen={isOpen}
+      {...sheetProps}
       title={title}
-      onClose={() => setIsOpen(false)}
-      onClosed={handleClosed}
       footer={<Button label={submitLabel} onPress={submitForm} />}>
       <TextField
         label="List name"

@@ -8,7 +8,7 @@ import {radius, sizes, spacing} from '~theme/metrics';
 const MAX_THUMBNAILS = 4;
 
 /** Pictures of the first `{product}` lines, and how many of `lineCount` remain. */
-const ProductThumbnails = ({lines, lineCount = lines.length}) => {
+const ProductThumbnails = ({lines, lineCount}) => {
   const colors = useColors();
   const visibleLines = lines.slice(0, MAX_THUMBNAILS);
   const otherCount = lineCount - visibleLines.length;

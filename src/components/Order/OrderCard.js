@@ -1,10 +1,10 @@
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import CardAmount from '~components/Billing/CardAmount';
 import Badge from '~components/Common/Badge';
 import Card from '~components/Common/Card';
 import SplitRow from '~components/Common/SplitRow';
 import Text from '~components/Common/Text';
-import {formatMoney} from '~domain/money';
 import {describeFulfilment, describeOrderStatus} from '~domain/orderStatus';
 import {spacing} from '~theme/metrics';
 import {formatDate} from '~utils/dates';
@@ -23,12 +23,7 @@ const OrderCard = ({order, onOpen}) => (
       <Text variant="caption" color="textSecondary">
         {formatDate(order.submittedAt)} · {formatCount(order.lineCount, 'line')}
       </Text>
-      <Text weight="semibold">
-        {formatMoney(order.total)}{' '}
-        <Text variant="caption" color="textSecondary">
-          {order.vat === null ? 'ex VAT' : 'inc VAT'}
-        </Text>
-      </Text>
+      <CardAmount amount={order.total} includesVat={order.vat !== null} />
     </SplitRow>
   </Card>
 );

@@ -33,7 +33,6 @@ const ProductLine = ({
       {leading}
       <Touchable
         aria-label={product.name}
-        disabled={!onOpen}
         onPress={onOpen}
         style={styles.product}>
         <ProductImage url={product.imageUrl} size={48} />

@@ -1,32 +1,26 @@
-import {useRef, useState} from 'react';
 import Button from '~components/Common/Button';
 import Sheet from '~components/Common/Sheet';
 import TextField from '~components/Common/TextField';
 import {cleanTypedCode, typedCodeFormSchema} from '~domain/barcodes';
 import useForm from '~hooks/useForm';
+import useSheetResult from '~hooks/useSheetResult';
 
 /**
  * Takes a typed code. It opens as it mounts, and once closed calls `onClosed`
  * with the code, or with null if dismissed.
  */
 const TypedCodeSheet = ({submitLabel, onClosed}) => {
-  const [isOpen, setIsOpen] = useState(true);
-  const codeRef = useRef(null);
+  const {sheetProps, closeWithResult} = useSheetResult(onClosed);
   const {getFieldProps, submitForm} = useForm({
     schema: typedCodeFormSchema,
     initialValues: {code: ''},
-    onSubmit: ({code}) => {
-      codeRef.current = cleanTypedCode(code);
-      setIsOpen(false);
-    },
+    onSubmit: ({code}) => closeWithResult(cleanTypedCode(code)),
   });
 
   return (
     <Sheet
-      isOpen={isOpen}
+      {...sheetProps}
       title="Type a code"
-      onClose={() => setIsOpen(false)}
-      onClosed={() => onClosed(codeRef.current)}
       footer={<Button label={submitLabel} onPress={submitForm} />}>
       <TextField
         label="Barcode or product code"

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Button from '~components/Common/Button';
 import Notice from '~components/Common/Notice';
+import OfflineActionNotice from '~components/Common/OfflineActionNotice';
 import useIsKeyboardVisible from '~hooks/useIsKeyboardVisible';
 import useIsOnline from '~hooks/useIsOnline';
 import useSession from '~hooks/useSession';
@@ -43,9 +43,7 @@ const CartFooter = ({checkout, isLocked}) => {
           message="We haven't heard if this order arrived. Retry is safe: it can't be placed twice."
         />
       )}
-      {!isOnline && (
-        <Notice tone="warning" icon={CloudOff} message="You're offline" />
-      )}
+      {!isOnline && <OfflineActionNotice />}
       {action}
     </>
   );

@@ -1,9 +1,9 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import {StyleSheet, View} from 'react-native';
 import Button from '~components/Common/Button';
 import Notice from '~components/Common/Notice';
+import OfflineActionNotice from '~components/Common/OfflineActionNotice';
 import Text from '~components/Common/Text';
 import useIsOnline from '~hooks/useIsOnline';
 import {spacing} from '~theme/metrics';
@@ -55,9 +55,7 @@ const ExportFooter = ({download, onGenerate}) => {
       )}
       {result && <ExportResult result={result} />}
       {isOnline && Boolean(errorMessage) && <Notice message={errorMessage} />}
-      {!isOnline && (
-        <Notice tone="warning" icon={CloudOff} message="You're offline" />
-      )}
+      {!isOnline && <OfflineActionNotice />}
       <Button
         label="Generate"
         icon={Download}

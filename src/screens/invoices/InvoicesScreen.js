@@ -1,7 +1,7 @@
 import Download from 'lucide-react-native/icons/download';
 import ReceiptPoundSterling from 'lucide-react-native/icons/receipt-pound-sterling';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useMemo, useState} from 'react';
+import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import LedgerRow from '~components/Billing/LedgerRow';
 import EmptyView from '~components/Common/EmptyView';
@@ -14,12 +14,10 @@ import QueryList from '~containers/layouts/QueryList';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
 import {groupInvoicesByMonth, isCreditNote} from '~domain/billing';
-import useDebouncedValue from '~hooks/useDebouncedValue';
 import {useInvoices} from '~hooks/useInvoices';
+import useSearchText from '~hooks/useSearchText';
 import {spacing} from '~theme/metrics';
 import {formatDate} from '~utils/dates';
-
-const SEARCH_DEBOUNCE_MS = 250;
 
 const InvoiceRow = ({invoice, month, isFirst, isLast, onPress}) => (
   <>
@@ -49,8 +47,7 @@ const InvoiceRow = ({invoice, month, isFirst, isLast, onPress}) => (
 );
 
 const InvoicesScreen = ({navigation}) => {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const {searchText, setSearchText, search} = useSearchText();
   const {query, items} = useInvoices(search);
   const rows = useMemo(() => groupInvoicesByMonth(items), [items]);
 

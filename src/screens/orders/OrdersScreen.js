@@ -10,15 +10,12 @@ import QueryList from '~containers/layouts/QueryList';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
 import {describeOrderStatus, ORDER_STATUSES} from '~domain/orderStatus';
-import useDebouncedValue from '~hooks/useDebouncedValue';
 import {useOrders} from '~hooks/useOrders';
-
-const SEARCH_DEBOUNCE_MS = 250;
+import useSearchText from '~hooks/useSearchText';
 
 const OrdersScreen = ({navigation}) => {
   const [status, setStatus] = useState(null);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const {searchText, setSearchText, search} = useSearchText();
   const {query, items} = useOrders({status, search});
 
   const openOrder = useCallback(

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
 import Button from '~components/Common/Button';
 import EmptyView from '~components/Common/EmptyView';
 import Heading from '~components/Common/Heading';
 import Notice from '~components/Common/Notice';
+import OfflineActionNotice from '~components/Common/OfflineActionNotice';
 import FulfilmentForm from '~containers/FulfilmentForm';
 import AccessGate from '~containers/layouts/AccessGate';
 import QueryBoundary from '~containers/layouts/QueryBoundary';
@@ -26,9 +26,7 @@ const AcceptanceFooter = ({quote, acceptance}) => {
     <>
       <OrderSubtotal label="Quoted" qualifier="ex VAT" amount={quote.total} />
       {Boolean(failureMessage) && <Notice message={failureMessage} />}
-      {!isOnline && (
-        <Notice tone="warning" icon={CloudOff} message="You're offline" />
-      )}
+      {!isOnline && <OfflineActionNotice />}
       <Button
         label="Accept and order"
         disabled={!isOnline}

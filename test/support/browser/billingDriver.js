@@ -15,7 +15,7 @@ export const importRows = async (kind, rows) => {
 };
 
 /** Numbers are unique across accounts. */
-export const createNumber = prefix =>
+const createNumber = prefix =>
   `${prefix}-${randomUUID().slice(0, 6).toUpperCase()}`;
 
 const formatDayOffset = dayCount =>
