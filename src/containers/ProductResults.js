@@ -14,8 +14,8 @@ import useProductSearch from '~hooks/useProductSearch';
 import useRecentSearches from '~hooks/useRecentSearches';
 import useStableCallback from '~hooks/useStableCallback';
 
-// A faster answer replaces the previous results with no skeleton in between.
-const SLOW_ANSWER_MS = 500;
+// A faster response replaces the previous results with no skeleton in between.
+const SLOW_RESPONSE_MS = 500;
 
 const ResultsCaption = ({correctedSearch, isFromDevice}) => {
   const caption = isFromDevice
@@ -54,7 +54,7 @@ const ProductResults = ({
   });
   const {isPlaceholderData} = query;
   const isSlow =
-    useDebouncedValue(isPlaceholderData, SLOW_ANSWER_MS) && isPlaceholderData;
+    useDebouncedValue(isPlaceholderData, SLOW_RESPONSE_MS) && isPlaceholderData;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});

@@ -15,7 +15,7 @@ export const isCreditNote = invoice => invoice.type === 'credit_note';
 export const describeInvoiceType = invoice =>
   isCreditNote(invoice) ? 'Credit note' : 'Invoice';
 
-/** Returns list rows for date-ordered `invoices`, each placed within its month. */
+/** Returns list rows for date-ordered `invoices`, with the bounds of each month. */
 export const groupInvoicesByMonth = invoices => {
   const months = invoices.map(({date}) => formatMonth(date));
   return invoices.map((invoice, index) => ({

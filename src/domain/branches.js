@@ -57,7 +57,7 @@ export const listBranchesFrom = (branches, firstBranch) => {
 };
 
 // Drops accents, spaces and punctuation: "stoke on trent" finds Stoke-on-Trent.
-const normalizePlaceName = text =>
+const normalizeSearchText = text =>
   text
     .normalize('NFD')
     .toLowerCase()
@@ -65,15 +65,15 @@ const normalizePlaceName = text =>
 
 /** Returns the `branches` whose town, name or postcode matches `search`. */
 export const filterBranches = (branches, search) => {
-  const term = normalizePlaceName(search);
+  const term = normalizeSearchText(search);
   if (!term) {
     return branches;
   }
   return branches.filter(
     ({town, name, postcode}) =>
-      normalizePlaceName(town).includes(term) ||
-      normalizePlaceName(name).includes(term) ||
-      normalizePlaceName(postcode).startsWith(term),
+      normalizeSearchText(town).includes(term) ||
+      normalizeSearchText(name).includes(term) ||
+      normalizeSearchText(postcode).startsWith(term),
   );
 };
 

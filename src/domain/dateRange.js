@@ -18,18 +18,18 @@ const TYPED_FORMATS = [
   'DDMMYY',
 ];
 
-const getMonths = (firstDay, monthCount) => [
+const getMonthRange = (firstDay, monthCount) => [
   firstDay,
   firstDay.add(monthCount, 'month').subtract(1, 'day'),
 ];
 
 /** Each preset maps today to its first and last day. */
 const PRESETS = {
-  'This month': today => getMonths(today.startOf('month'), 1),
+  'This month': today => getMonthRange(today.startOf('month'), 1),
   'Last month': today =>
-    getMonths(today.startOf('month').subtract(1, 'month'), 1),
+    getMonthRange(today.startOf('month').subtract(1, 'month'), 1),
   'Last quarter': today =>
-    getMonths(
+    getMonthRange(
       today.startOf('month').subtract((today.month() % 3) + 3, 'month'),
       3,
     ),

@@ -20,18 +20,18 @@ export const calculateSubtotal = lines =>
       .map(({product, qty}) => calculateLineTotal(product.price, qty)),
   );
 
-const formatDecimal = decimal => {
+const formatPounds = decimal => {
   const sign = decimal.startsWith('-') ? '−' : '';
   const [pounds, fraction] = decimal.replace('-', '').split('.');
   return `${sign}£${pounds.replace(/\B(?=(\d{3})+$)/g, ',')}.${fraction}`;
 };
 
 /** Formats a total: "£1,842.60". */
-export const formatMoney = amount => formatDecimal(new Big(amount).toFixed(2));
+export const formatMoney = amount => formatPounds(new Big(amount).toFixed(2));
 
 /** Formats a unit price with 2 to 4 places: "£2.86", "£0.145". */
 export const formatUnitPrice = price =>
-  formatDecimal(new Big(price).toFixed(4).replace(/0{1,2}$/, ''));
+  formatPounds(new Big(price).toFixed(4).replace(/0{1,2}$/, ''));
 
 /** Formats a unit as it follows a price: "each", "per drum". */
 export const formatUnit = unit => (unit === 'each' ? unit : `per ${unit}`);

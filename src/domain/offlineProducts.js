@@ -25,7 +25,7 @@ export const createOfflineProduct = (product, savedAt) => ({
   savedAt,
 });
 
-/** Stands in for a product that the supplier has deleted outright. */
+/** Returns an inactive placeholder for a product that the supplier deleted. */
 export const createDeletedProduct = (id, storedProduct = DELETED_PRODUCT) => ({
   ...storedProduct,
   id,

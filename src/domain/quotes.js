@@ -21,7 +21,7 @@ export const getQuoteTitle = quote =>
 
 /**
  * Returns the `label` of a quote's date, and whether it `isUrgent`. The phone's
- * clock only words the label: the status is the server's.
+ * clock only affects the label: the status is the server's.
  */
 export const describeExpiry = (quote, now = Date.now()) => {
   const date = formatDate(quote.expiresAt);

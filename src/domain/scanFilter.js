@@ -9,15 +9,15 @@ const MAX_FRAME_GAP_MS = 500;
 /**
  * Creates the filter that turns camera frames into scans. A code is accepted
  * when consecutive frames agree and the previous scan is 2 s old. It is then
- * held: it is not accepted again until it has been out of view for 2 s.
+ * suppressed: not accepted again until it has been out of view for 2 s.
  * Times are in milliseconds.
  */
 const createScanFilter = () => {
   let frameCounts = new Map();
   let lastFrameAt = -Infinity;
   let lastScanAt = -Infinity;
-  let heldCode = null;
-  let heldAt = -Infinity;
+  let suppressedCode = null;
+  let suppressedAt = -Infinity;
   let pausedAt = Infinity;
   let isRepeatAllowed = false;
 
@@ -44,30 +44,30 @@ const createScanFilter = () => {
       countFrame(codes, now);
 
       // The whole frame is skipped, because one label can carry two codes.
-      if (frameCounts.has(heldCode) && now - heldAt < DEBOUNCE_MS) {
-        heldAt = isRepeatAllowed ? heldAt : now;
+      if (frameCounts.has(suppressedCode) && now - suppressedAt < DEBOUNCE_MS) {
+        suppressedAt = isRepeatAllowed ? suppressedAt : now;
         return null;
       }
       const code = codes.find(isConfirmed);
       if (!code || now - lastScanAt < DEBOUNCE_MS) {
         return null;
       }
-      heldCode = normalizeBarcode(code);
-      heldAt = now;
+      suppressedCode = normalizeBarcode(code);
+      suppressedAt = now;
       lastScanAt = now;
       isRepeatAllowed = false;
       return code;
     },
-    /** Stops the hold's clock: the label may not move while frames are ignored. */
-    pauseHold: now => {
+    /** Pauses the suppression timer: the label may stay in view while paused. */
+    pauseSuppression: now => {
       pausedAt = now;
     },
-    resumeHold: now => {
-      if (pausedAt - heldAt < DEBOUNCE_MS) {
-        heldAt = now;
+    resumeSuppression: now => {
+      if (pausedAt - suppressedAt < DEBOUNCE_MS) {
+        suppressedAt = now;
       }
     },
-    /** Lets the hold expire even if the label stays in view. */
+    /** Lets the suppression expire even if the label stays in view. */
     allowRepeat: () => {
       isRepeatAllowed = true;
     },

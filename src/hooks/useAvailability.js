@@ -8,7 +8,7 @@ const DEBOUNCE_MS = 400;
 
 /**
  * Returns `getBadge(storeId)`: how many of the `{productId, qty}` lines that
- * branch can supply, or null until the answer for these exact lines is known.
+ * branch can supply, or null until the response for these exact lines arrives.
  */
 const useAvailability = lines => {
   const api = useApi();

@@ -41,7 +41,7 @@ const useCableOffers = (params, storeId) => {
   return {
     status: getStatus(params, isOnline, query),
     offers: query.data,
-    retry: () => query.refetch(),
+    refetchOffers: () => query.refetch(),
   };
 };
 

@@ -7,7 +7,7 @@ import useDeviceProducts from './useDeviceProducts';
 import useIsOnline from './useIsOnline';
 import useStableCallback from './useStableCallback';
 
-// On a weak signal, a product that the device holds is not worth a 15 s wait.
+// A cached product is the fallback, so its request times out early.
 const KNOWN_CODE_TIMEOUT_MS = 2000;
 const CONNECTION_ERROR_KINDS = ['network', 'timeout'];
 
@@ -53,8 +53,8 @@ const useFindProducts = () => {
 /**
  * Resolves codes to products, and passes a single match to `onProduct`.
  * Otherwise `lookup` is `{code, status}`: pending, notFound, needsConnection,
- * failed, or found with several `products`. `clearLookup` also discards an
- * answer that is still to come.
+ * failed, or found with several `products`. `clearLookup` also discards the
+ * response of a pending request.
  */
 const useCodeLookup = onProduct => {
   const findProducts = useFindProducts();

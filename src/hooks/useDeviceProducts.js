@@ -42,8 +42,8 @@ const listCachedProducts = queryClient =>
 const deduplicateProducts = products => {
   const productsById = new Map();
   for (const product of products) {
-    const keptProduct = productsById.get(product.id);
-    if (!keptProduct || product.savedAt > keptProduct.savedAt) {
+    const storedProduct = productsById.get(product.id);
+    if (!storedProduct || product.savedAt > storedProduct.savedAt) {
       productsById.set(product.id, product);
     }
   }
@@ -71,7 +71,7 @@ const useDeviceProducts = () => {
       deduplicateProducts(listCopies().filter(({id}) => id === productId))[0],
     findByCode: code =>
       listActiveProducts().filter(product => hasCode(product, code)),
-    search: text => searchProducts(listActiveProducts(), text),
+    findBySearch: text => searchProducts(listActiveProducts(), text),
   };
 };
 

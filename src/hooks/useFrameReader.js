@@ -18,9 +18,9 @@ const useFrameReader = (isEnabled, onCode) => {
 
   useLayoutEffect(() => {
     if (isEnabled) {
-      filter.resumeHold(Date.now());
+      filter.resumeSuppression(Date.now());
     } else {
-      filter.pauseHold(Date.now());
+      filter.pauseSuppression(Date.now());
     }
   }, [isEnabled, filter]);
 

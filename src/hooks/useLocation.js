@@ -43,7 +43,7 @@ export const useLocationRequest = () => {
   const {mutate, isPending, isIdle} = useMutation({
     mutationFn: () => readLocation(geolocation, true),
     onSuccess: async location => {
-      // A read that began before the prompt would overwrite its answer.
+      // A read that began before the prompt would overwrite its result.
       await queryClient.cancelQueries({queryKey: LOCATION_KEY});
       queryClient.setQueryData(LOCATION_KEY, location);
     },
@@ -55,6 +55,6 @@ export const useLocationRequest = () => {
   return {
     requestLocation: mutate,
     openSettings,
-    hasAnswer: !isIdle && !isPending,
+    isRequestSettled: !isIdle && !isPending,
   };
 };

@@ -42,7 +42,7 @@ const useCataloguePages = filters => {
 
 /**
  * Returns the `products` that match, and their `query` for a QueryList. If the
- * server gives no answer and none is cached, the device's products are searched
+ * request fails and no page is cached, the device's products are searched
  * and `isFromDevice` is true. That search cannot apply the two filters.
  */
 const useProductSearch = ({
@@ -54,10 +54,10 @@ const useProductSearch = ({
   const {query, products} = useCataloguePages(filters);
   const deviceProducts = useDeviceProducts();
 
-  const hasNoAnswer = !query.data && (query.isPaused || query.isError);
+  const hasNoResponse = !query.data && (query.isPaused || query.isError);
   const isFilterOnly = !search && (categoryId !== null || isBoughtBefore);
   const deviceMatches =
-    hasNoAnswer && !isFilterOnly ? deviceProducts.search(search) : [];
+    hasNoResponse && !isFilterOnly ? deviceProducts.findBySearch(search) : [];
 
   if (deviceMatches.length === 0) {
     const correctedSearch = query.data?.pages[0].correctedSearch ?? null;

@@ -56,7 +56,7 @@ const useQuoteAcceptance = quoteId => {
     mutationFn: acceptance => acceptQuote(api, quoteId, acceptance),
     onSuccess: handleAccepted,
     onError: handleFailed,
-    // After a failure too: the quote may have changed, or been accepted unheard.
+    // After a failure too: the quote may have changed, or the response been lost.
     onSettled: () => {
       queryClient.invalidateQueries({queryKey: ['quotes']});
     },

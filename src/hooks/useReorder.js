@@ -24,7 +24,7 @@ const useReorder = () => {
 
   return {
     isReordering: currentLines.isPending,
-    reorder: order =>
+    startReorder: order =>
       currentLines.mutate(order.lines, {
         onSuccess: lines => addLines(order, lines),
       }),

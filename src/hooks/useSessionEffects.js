@@ -4,7 +4,7 @@ import {fetchUser} from '~services/authService';
 import useDialog from './useDialog';
 import useSession from './useSession';
 
-/** Follows changes made on the server, and reports a full phone once. */
+/** Applies server-side changes to the user, and reports a storage failure once. */
 const useSessionEffects = () => {
   const {user, manager, hasStorageFailed} = useSession();
   const {showMessage} = useDialog();

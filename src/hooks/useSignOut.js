@@ -42,10 +42,11 @@ const useSignOut = () => {
         : SIGN_OUT_DIALOG,
     );
     if (isConfirmed) {
-      const ending = manager.endSession();
+      const sessionEnd = manager.endSession();
+      // endSession is queued, so this request still carries the token.
       // Signing out works offline: the token is then deleted but not revoked.
       deleteSession(manager.api).catch(() => {});
-      await ending;
+      await sessionEnd;
     }
   };
 

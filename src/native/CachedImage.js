@@ -6,7 +6,7 @@ const CachedImage = ({uri, style, onError}) => (
     cachePolicy="memory-disk"
     contentFit="contain"
     onError={onError}
-    // Clears the previous picture when a list reuses the view.
+    // Clears the previous image when a list reuses the view.
     recyclingKey={uri}
     source={{uri}}
     style={style}

@@ -93,12 +93,12 @@ const createListActions = (store, onLimitReached) => {
   /** Puts `lines[index]` back after the nearest earlier line that remains. */
   const restoreLine = (listId, lines, index) => {
     const {productId} = lines[index];
-    const neighbour = lines
+    const previousLine = lines
       .slice(0, index)
       .reverse()
       .find(line => getQuantity(listId, line.productId));
     if (!getQuantity(listId, productId)) {
-      const afterProductId = neighbour?.productId ?? null;
+      const afterProductId = previousLine?.productId ?? null;
       queueEdits(
         listId,
         {type: 'addLines', lines: [lines[index]]},

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {getCacheKey} from '~utils/storageKeys';
 
 /**
- * A set of JSON records with a cache key each, for data that would outgrow one
+ * A set of JSON records with a cache key each, for data too large for one
  * key. A record that cannot be read or fails `isValid` is treated as absent.
  */
 const createRecordCache = ({scope, name, isValid}) => {

@@ -78,7 +78,7 @@ const exchangeBatch = async session => {
     MAX_EDITS_PER_REQUEST,
   );
   store.dispatch(listEditActions.batchSent(edits.length));
-  // On a full phone the server is the only place left to save the edits.
+  // If device storage is full, the edits must still be sent.
   await flushStore().catch(recordError);
 
   // The client reads its token synchronously, so it is this user's.

@@ -6,7 +6,7 @@ const sharedColors = {
   onHeaderSecondary: '#C9D8E8',
   headerOutline: 'rgba(255, 255, 255, 0.35)',
   headerTrack: 'rgba(255, 255, 255, 0.2)',
-  // Product pictures are drawn for a light ground in both schemes.
+  // Product images need a light background in both schemes.
   imageBackground: '#EDF1F6',
   onImageBackground: '#55667A',
   scrim: 'rgba(6, 14, 26, 0.6)',

@@ -4,7 +4,7 @@ import {lightColors} from '~theme/colors';
 import {spacing} from '~theme/metrics';
 import Text from './Text';
 
-/** The app icon and name, for the navy ground. */
+/** The app icon and name, for the navy background. */
 const Logo = () => (
   <View style={styles.logo}>
     <View aria-hidden>

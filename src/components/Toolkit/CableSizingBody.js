@@ -31,7 +31,7 @@ const getBlankProps = ({errors}) => ({
   )),
 });
 
-const getProblemProps = (title, explanation, action) => ({
+const getErrorProps = (title, explanation, action) => ({
   tone: 'error',
   announcement: `${title}. ${explanation}`,
   headline: <ResultMessage tone="error" message={title} />,
@@ -46,7 +46,7 @@ const getProblemProps = (title, explanation, action) => ({
 });
 
 const getRefusalProps = ({inputs, refusal, suggestedRatingA, changeInputs}) =>
-  getProblemProps(
+  getErrorProps(
     REFUSAL_TITLES[refusal.field],
     `${refusal.message}.`,
     suggestedRatingA && {
@@ -93,7 +93,7 @@ const getResultProps = form => {
     return getBlankProps(form);
   }
   return form.report.verdict === 'fail'
-    ? getProblemProps(NO_SIZE_MESSAGE, form.report.decision)
+    ? getErrorProps(NO_SIZE_MESSAGE, form.report.decision)
     : getSizeProps(form);
 };
 

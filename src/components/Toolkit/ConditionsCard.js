@@ -9,11 +9,11 @@ import {describeConditions} from '~domain/electrical/forms/cableSizingForm';
 import ConditionFields from './ConditionFields';
 import SupplyFields from './SupplyFields';
 
-/** The rarely changed inputs, folded behind a summary of their values. */
+/** The rarely changed inputs, collapsed behind a summary of their values. */
 const ConditionsCard = ({form}) => {
   const [isExpanded, setIsExpanded] = useState(false);
   // A field that blocks the result is never left hidden.
-  if (form.hasConditionProblem && !isExpanded) {
+  if (form.hasConditionError && !isExpanded) {
     setIsExpanded(true);
   }
 

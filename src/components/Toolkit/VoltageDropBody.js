@@ -45,7 +45,7 @@ const getResultProps = (run, result) => {
   const volts = `${formatFixed(result.dropV, 2)} V`;
   const warning = getRatingWarning(result);
   const tone = isPassing ? warning?.tone : 'error';
-  // Beside a rating warning, the badge speaks for the drop alone, never in green.
+  // Beside a rating warning, the badge covers only the drop, and is never green.
   const badge = warning
     ? {
         label: isPassing ? 'Drop passes' : 'Drop fails',

@@ -146,7 +146,7 @@ const listAssumptions = (circuit, {checks: {zs}}) => {
   ].filter(Boolean);
 };
 
-/** Puts a `sizeCable` result that is not a refusal into words. */
+/** Returns the display text of a `sizeCable` result that is not a refusal. */
 export const createSizingReport = (circuit, result) => ({
   sizeMm2: result.size.sizeMm2,
   verdict: result.size.verdict,

@@ -47,10 +47,15 @@ const checkFactors = (conduit, cables, run) => {
     cables,
     cable => getCableFactor(cable, run) ?? 0,
   );
-  const unlisted = cables.find(cable => getCableFactor(cable, run) === null);
+  const untabulatedCable = cables.find(
+    cable => getCableFactor(cable, run) === null,
+  );
   // A partial total can prove a fail, but never a pass.
-  if (unlisted && cableFactor <= conduitFactor) {
-    return {verdict: 'unchecked', reason: `No factor for ${unlisted.name}.`};
+  if (untabulatedCable && cableFactor <= conduitFactor) {
+    return {
+      verdict: 'unchecked',
+      reason: `No factor for ${untabulatedCable.name}.`,
+    };
   }
   return {
     cableFactor,

@@ -23,7 +23,7 @@ const intersectCircles = (first, second) => {
 };
 
 /** Appends up to `cable.count` circles, each at the lowest free position. */
-const placeCables = (circles, cable, boreMm) => {
+const positionCables = (circles, cable, boreMm) => {
   const radius = cable.overallDiameterMm / 2;
   // A new centre lies inside `boundary` and outside every exclusion circle.
   const boundary = {x: 0, y: 0, radius: boreMm / 2 - radius};
@@ -59,14 +59,14 @@ const placeCables = (circles, cable, boreMm) => {
 };
 
 /**
- * Lays the cables in the bore, largest first, as they would settle.
- * Returns `{circles, omittedCount}`; cables that find no room are omitted.
+ * Packs the cables from the bottom of the bore, largest first.
+ * Returns `{circles, omittedCount}`; cables that do not fit are omitted.
  */
 export const layOutCables = (boreMm, cables) => {
   const circles = [];
   [...cables]
     .sort((first, second) => second.overallDiameterMm - first.overallDiameterMm)
-    .forEach(cable => placeCables(circles, cable, boreMm));
+    .forEach(cable => positionCables(circles, cable, boreMm));
   const totalCount = cables.reduce((total, {count}) => total + count, 0);
   return {circles, omittedCount: totalCount - circles.length};
 };

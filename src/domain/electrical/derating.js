@@ -120,8 +120,11 @@ export const derateCable = (selection, spec, conditions) => {
   }
   if (isInInsulation(selection.method, conditions)) {
     // The factor is defined on the method C rating, so a higher one is capped.
-    const clipped = findCableSpec({...selection, method: 'C'}, spec.sizeMm2);
-    baseRatingA = Math.min(baseRatingA, clipped.ratingA);
+    const clippedSpec = findCableSpec(
+      {...selection, method: 'C'},
+      spec.sizeMm2,
+    );
+    baseRatingA = Math.min(baseRatingA, clippedSpec.ratingA);
     factors.insulation = getInsulationFactor(
       spec.sizeMm2,
       conditions.insulationLengthMm,

@@ -9,22 +9,27 @@ const EXACT_DIGITS = 15;
 
 const toDecimal = value => Big(value.toPrecision(EXACT_DIGITS));
 
-/** Rounds half up to exactly `places` decimal places. */
-export const formatFixed = (value, places) => toDecimal(value).toFixed(places);
+/** Rounds half up to exactly `decimalPlaces`. */
+export const formatFixed = (value, decimalPlaces) =>
+  toDecimal(value).toFixed(decimalPlaces);
 
-/** Rounds to at most `places` decimal places, without trailing zeros. */
-export const formatDecimal = (value, places = EXACT_DIGITS) =>
-  toDecimal(value).round(places).toFixed();
+/** Rounds to at most `decimalPlaces`, without trailing zeros. */
+export const formatDecimal = (value, decimalPlaces = EXACT_DIGITS) =>
+  toDecimal(value).round(decimalPlaces).toFixed();
 
 /** Rounds to 4 significant digits, keeping every digit of the whole part. */
 export const formatSignificant = value =>
   value >= 1000 ? formatFixed(value, 0) : toDecimal(value).prec(4).toFixed();
 
-/** Formats `value` with enough places to read on its true side of `maximum`. */
-export const formatAgainstMaximum = (value, maximum, minPlaces) => {
+/** Formats `value` with enough decimals to read on its true side of `maximum`. */
+export const formatAgainstMaximum = (value, maximum, minDecimalPlaces) => {
   const isPassing = isAtMost(value, maximum);
-  for (let places = minPlaces; places < EXACT_DIGITS; places += 1) {
-    const text = formatFixed(value, places);
+  for (
+    let decimalPlaces = minDecimalPlaces;
+    decimalPlaces < EXACT_DIGITS;
+    decimalPlaces += 1
+  ) {
+    const text = formatFixed(value, decimalPlaces);
     if (isAtMost(Number(text), maximum) === isPassing) {
       return text;
     }

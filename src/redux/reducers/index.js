@@ -16,7 +16,7 @@ export const userReducers = {
   userPreferences: userPreferencesSlice.reducer,
 };
 
-/** These outgrow one key, so their sync code stores them under cache keys. */
+/** These exceed the size of one key, so src/sync stores them under cache keys. */
 export const memoryReducers = {
   lists: listsReducer,
   offlineProducts: offlineProductsReducer,

@@ -5,7 +5,7 @@ import {getCategoryPath} from '~domain/categories';
 import useCategories from '~hooks/useCategories';
 import {spacing} from '~theme/metrics';
 
-/** The selected category's path, and a way out that needs no scrolling. */
+/** The selected category's path, and a Clear button that needs no scrolling. */
 const CategoryCaption = ({categoryId, onClear}) => {
   const {data: categories = []} = useCategories();
   return (

@@ -12,7 +12,7 @@ import OrderDetails from './OrderDetails';
 
 const OrderScreen = ({route}) => {
   const query = useOrder(route.params.orderId);
-  const {reorder, isReordering} = useReorder();
+  const {startReorder, isReordering} = useReorder();
   const order = query.data;
 
   return (
@@ -26,7 +26,7 @@ const OrderScreen = ({route}) => {
             label="Reorder"
             icon={Repeat}
             isBusy={isReordering}
-            onPress={() => reorder(order)}
+            onPress={() => startReorder(order)}
           />
         )
       }>

@@ -37,7 +37,7 @@ const AcceptanceFooter = ({quote, acceptance}) => {
   );
 };
 
-/** The quote closed while the form was open, perhaps by an unanswered request. */
+/** The quote closed while the form was open, perhaps after a lost response. */
 const ClosedQuoteView = ({quote, onBack}) => {
   const action = {label: 'Back to the quotation', onPress: onBack};
   return quote.orderNumber ? (

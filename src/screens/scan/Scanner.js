@@ -55,7 +55,7 @@ const Scanner = ({isContinuous, listId, headerProps, onSearch}) => {
     lookUpCode,
   );
 
-  // A late answer must not act on another screen, or in another mode.
+  // A late response must not act on another screen, or in another mode.
   useFocusEffect(useCallback(() => clearLookup, [clearLookup]));
   useEffect(() => clearLookup, [clearLookup, isContinuous, listId]);
 

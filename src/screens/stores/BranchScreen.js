@@ -63,7 +63,7 @@ const BranchScreen = ({navigation, route}) => {
     </ScrollContent>
   );
 
-  const renderAbsence = () => (
+  const renderNotFound = () => (
     <EmptyView
       icon={MapPinOff}
       title="This branch is no longer listed"
@@ -79,7 +79,7 @@ const BranchScreen = ({navigation, route}) => {
       header={<ScreenHeader title={branch?.name ?? 'Branch'} />}
       footer={branch && <BranchActions branch={branch} isMain />}>
       <QueryBoundary query={query} skeleton={<Skeleton cardCount={3} />}>
-        {branch ? renderBranch : renderAbsence}
+        {branch ? renderBranch : renderNotFound}
       </QueryBoundary>
     </ScreenLayout>
   );

@@ -31,7 +31,8 @@ const BranchCard = memo(({branch, hasActions, onOpen, ...summaryProps}) => {
 const BranchesScreen = ({navigation}) => {
   const {query, branches, userBranch} = useBranches();
   const {position, failureReason} = useLocation();
-  const {requestLocation, openSettings, hasAnswer} = useLocationRequest();
+  const {requestLocation, openSettings, isRequestSettled} =
+    useLocationRequest();
   const now = useCurrentMinute();
   const [search, setSearch] = useState('');
   const matches = useMemo(
@@ -45,7 +46,7 @@ const BranchesScreen = ({navigation}) => {
     storeId => navigation.navigate('Branch', {storeId}),
     [navigation],
   );
-  const isFirstRelevant = Boolean(position || search);
+  const isFirstBestMatch = Boolean(position || search);
 
   return (
     <ScreenLayout
@@ -66,7 +67,7 @@ const BranchesScreen = ({navigation}) => {
             branch={item}
             now={now}
             isUserBranch={item === userBranch}
-            hasActions={index === 0 && isFirstRelevant}
+            hasActions={index === 0 && isFirstBestMatch}
             onOpen={openBranch}
           />
         )}
@@ -74,7 +75,7 @@ const BranchesScreen = ({navigation}) => {
           position || search ? null : (
             <LocationNotice
               failureReason={failureReason}
-              isLocating={!hasAnswer}
+              isLocating={!isRequestSettled}
               onOpenSettings={openSettings}
               onRetry={() => requestLocation()}
             />

@@ -24,7 +24,10 @@ const CableSizingScreen = ({navigation}) => {
   const [inputs, changeInputs] = useToolInputs('cableSizing');
   const form = {inputs, changeInputs, ...evaluateCableSizingForm(inputs)};
   const offerParams = getOfferParams(form);
-  const {status, offers, retry} = useCableOffers(offerParams, branch?.id);
+  const {status, offers, refetchOffers} = useCableOffers(
+    offerParams,
+    branch?.id,
+  );
 
   const shareReport = useStableCallback(() =>
     share
@@ -40,7 +43,7 @@ const CableSizingScreen = ({navigation}) => {
           offers={offers}
           params={offerParams}
           branchName={branch?.name}
-          onRetry={retry}
+          onRetry={refetchOffers}
           onAddToOrder={addToOrder}
           onAddToList={lines => navigation.navigate('SaveToList', {lines})}
         />

@@ -21,9 +21,9 @@ const createCamera = () => {
     showFrames,
     allowRepeat: filter.allowRepeat,
     pauseFor: milliseconds => {
-      filter.pauseHold(now);
+      filter.pauseSuppression(now);
       now += milliseconds;
-      filter.resumeHold(now);
+      filter.resumeSuppression(now);
     },
     skipTime: milliseconds => {
       now += milliseconds;

@@ -64,7 +64,7 @@ describe('a 9.5 kW shower on a B50 over 18 m', () => {
   it('gives no report while a folded input is invalid', () => {
     expect(evaluateShower({circuitCount: '1.5'})).toEqual({
       errors: {circuitCount: 'Enter a whole number from 1 to 99'},
-      hasConditionProblem: true,
+      hasConditionError: true,
     });
   });
 });

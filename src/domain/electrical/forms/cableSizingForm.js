@@ -77,7 +77,7 @@ export const getCurveChanges = (curve, {breakerRatingA}) => ({
   breakerRatingA: suggestBreakerRating({curve, currentA: breakerRatingA}),
 });
 
-/** Summarises the folded inputs, naming each one that affects the size. */
+/** Summarises the collapsed inputs, naming each one that affects the size. */
 export const describeConditions = inputs => {
   const {earthing, circuitCount, powerFactor} = inputs;
   return [
@@ -130,7 +130,7 @@ const createCircuit = (inputs, values) => {
 /**
  * Returns the field `errors` and, once the inputs are valid, the `circuit` with
  * either a `refusal` or a `report`. A load above the breaker also gives a
- * `suggestedRatingA`, if one exists. `hasConditionProblem` means that a folded
+ * `suggestedRatingA`, if one exists. `hasConditionError` means that a collapsed
  * field is blank or invalid.
  */
 export const evaluateCableSizingForm = inputs => {
@@ -141,10 +141,10 @@ export const evaluateCableSizingForm = inputs => {
   });
   const cableErrors = getCableErrors(inputs);
   if (!isComplete || cableErrors.cable) {
-    const hasConditionProblem = Object.keys(schemas).some(
+    const hasConditionError = Object.keys(schemas).some(
       name => !MAIN_FIELD_NAMES.includes(name) && !(name in values),
     );
-    return {errors: {...errors, ...cableErrors}, hasConditionProblem};
+    return {errors: {...errors, ...cableErrors}, hasConditionError};
   }
   const circuit = createCircuit(inputs, values);
   const result = sizeCable(circuit);

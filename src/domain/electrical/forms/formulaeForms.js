@@ -53,7 +53,7 @@ const parseNamedFields = (names, inputs) =>
     inputs,
   );
 
-/** Records an edit. Another entry that is blank gives way before a filled one. */
+/** Records an edit. A blank entry is evicted before a filled one. */
 export const editOhmsLawEntry = (entries, name, text) =>
   [
     ...entries.filter(entry => entry.name !== name && entry.text.trim() !== ''),
