@@ -20,8 +20,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 
 from ferrule.api.pagination import PAGE_QUERY_LIMIT
 from ferrule.catalogue.models import Category, Product
-from ferrule.catalogue.summaries import SELECT_PRODUCT_SUMMARIES, AnySelect, Rows
-from ferrule.database import AnyRow, db
+from ferrule.catalogue.summaries import SELECT_PRODUCT_SUMMARIES, Rows
+from ferrule.database import AnyRow, AnySelect, db
 from ferrule.orders.models import Order, OrderLine, OrderStatus
 
 # Search and listing share one cursor format. A listing's penalty and name length are always 0.

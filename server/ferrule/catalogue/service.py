@@ -9,11 +9,10 @@ from ferrule.catalogue.models import NORMALIZED_CODE, Category, Product
 from ferrule.catalogue.summaries import (
     PRODUCT_COLUMNS,
     SELECT_PRODUCT_SUMMARIES,
-    AnySelect,
     Rows,
     build_barcode_condition,
 )
-from ferrule.database import AnyRow, db
+from ferrule.database import AnyRow, AnySelect, db
 from ferrule.errors import NotFoundError
 from ferrule.search.service import SearchResult, search_products
 from ferrule.stores.models import StockLevel

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from typing import Any
 
-from sqlalchemy import BigInteger, ColumnElement, Select, bindparam, func, select
+from sqlalchemy import BigInteger, ColumnElement, bindparam, func, select
 from sqlalchemy.dialects.postgresql import array
 
 from ferrule.catalogue.models import Product
@@ -11,7 +11,6 @@ from ferrule.catalogue.pricing import ACCOUNT_PRICE
 from ferrule.database import AnyRow
 from ferrule.stores.models import StockLevel
 
-AnySelect = Select[*tuple[Any, ...]]
 Rows = Sequence[AnyRow]
 
 STOCK_QTY = (

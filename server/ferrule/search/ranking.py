@@ -29,11 +29,10 @@ from ferrule.catalogue.listing import (
 from ferrule.catalogue.models import NORMALIZED_CODE, Category, Product
 from ferrule.catalogue.summaries import (
     SELECT_PRODUCT_SUMMARIES,
-    AnySelect,
     Rows,
     build_barcode_condition,
 )
-from ferrule.database import db
+from ferrule.database import AnySelect, db
 from ferrule.search.query import SearchQuery, build_tsqueries
 
 # The tokens of one size or rating, which is never a partial code: "6a" must not find MCB16A.
