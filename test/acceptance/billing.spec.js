@@ -53,7 +53,7 @@ test("acceptance check 10: an expired quote's Accept is disabled", async ({
   await expect(app.getButton(/^Accept$/)).toBeDisabled();
 });
 
-test('an acceptance whose answer is lost shows its one order', async ({
+test('an acceptance whose response is lost shows its one order', async ({
   app,
   page,
 }) => {

@@ -22,7 +22,7 @@ const retryAndFetchOrders = async app => {
   return fetchOrders(session);
 };
 
-const submitAndLoseSignal = async (app, page) => {
+const submitAndGoOffline = async (app, page) => {
   await page.route(
     '**/orders',
     async route => {
@@ -40,11 +40,11 @@ test.beforeEach(async ({app}) => {
   await launchCart(app, session, await fetchLines(session, {'SK2G-DP': 10}));
 });
 
-test('acceptance check 9: a retry after losing signal makes one order', async ({
+test('acceptance check 9: a retry after going offline makes one order', async ({
   app,
   page,
 }) => {
-  await submitAndLoseSignal(app, page);
+  await submitAndGoOffline(app, page);
   await app.setDevice({isOnline: true});
 
   expect(await retryAndFetchOrders(app)).toHaveLength(1);
@@ -88,8 +88,8 @@ test('acceptance check 9: the cart cannot be edited before the retry', async ({
   expect(await retryAndFetchOrders(app)).toMatchObject([{lineCount: 1}]);
 });
 
-test('an order is not sent when the signal returns', async ({app, page}) => {
-  await submitAndLoseSignal(app, page);
+test('an order is not sent on reconnect', async ({app, page}) => {
+  await submitAndGoOffline(app, page);
   await app.setDevice({isOnline: true});
   await page.waitForTimeout(IDLE_PERIOD_MS);
 

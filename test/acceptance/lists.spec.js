@@ -2,7 +2,6 @@ import {
   createAccount,
   createEmail,
   createSession,
-  readSignInCode,
 } from '../support/browser/apiDriver';
 import {expect, test} from '../support/browser/appDriver';
 import {fetchOrders} from '../support/browser/cartDriver';
@@ -11,10 +10,10 @@ import {
   createList,
   fetchLists,
   openList,
+  SOCKET_QUANTITY,
+  TAPE_QUANTITY,
 } from '../support/browser/listDriver';
-
-const SOCKET_QUANTITY = /^Quantity of .*Socket/;
-const TAPE_QUANTITY = /^Quantity of .*Tape/;
+import {signIn} from '../support/browser/signInDriver';
 
 const launchList = async (app, quantities) => {
   const session = await createSession(await createAccount());
@@ -103,11 +102,7 @@ test('a guest signs in and saves a product to a new list', async ({
   await app.tap(/to (a )?list/);
   await app.tap('Sign in');
   await app.getText('Your trade counter').waitFor();
-  await app.tap('Sign in');
-  await app.getField('Email address').fill(email);
-  await app.tap('Send code');
-  await app.getField('6-digit code').waitFor();
-  await app.getField('6-digit code').fill(await readSignInCode(email));
+  await signIn(app, email);
   await app.tap('Not now');
 
   await app.tap('Save to a new list');

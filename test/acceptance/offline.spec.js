@@ -10,13 +10,13 @@ import {
   fetchLists,
   openList,
   sendEdits,
+  SOCKET_QUANTITY,
+  TAPE_QUANTITY,
   waitForStorage,
 } from '../support/browser/listDriver';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const DATED_NOTICE = /You're offline · as of \d+ \w+ \d\d:\d\d/;
-const SOCKET_QUANTITY = /^Quantity of .*Socket/;
-const TAPE_QUANTITY = /^Quantity of .*Tape/;
 
 /** Launches with one list, at list prices, and returns once it is stored. */
 const launchVanStock = async (app, page) => {
@@ -37,7 +37,7 @@ const relaunchDaysLater = async (app, page) => {
   await app.relaunch();
 };
 
-test('edits made in a basement survive a kill and merge with another phone', async ({
+test('offline edits survive a process kill and merge with another phone', async ({
   app,
   page,
 }) => {
@@ -68,7 +68,7 @@ test('edits made in a basement survive a kill and merge with another phone', asy
   ]);
 });
 
-test('what was seen shows with its date after a relaunch days later', async ({
+test('cached data shows with its date after a relaunch days later', async ({
   app,
   page,
 }) => {
@@ -153,7 +153,7 @@ test("a list's products are found offline by search and by scan", async ({
   await expect(app.getField(TAPE_QUANTITY)).toHaveValue('3');
 });
 
-test('an order prepared offline is not sent when the signal returns', async ({
+test('an order prepared offline is not sent on reconnect', async ({
   app,
   page,
 }) => {
@@ -173,10 +173,7 @@ test('an order prepared offline is not sent when the signal returns', async ({
   expect(await fetchOrders(session)).toEqual([]);
 });
 
-test('a corrupt cache costs neither the cart nor the queue', async ({
-  app,
-  page,
-}) => {
+test('the cart and the queue survive a corrupt cache', async ({app, page}) => {
   const {session} = await launchVanStock(app, page);
   await app.setDevice({isOnline: false});
   await openList(app, /Van stock/);

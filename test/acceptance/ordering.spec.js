@@ -2,7 +2,6 @@ import {
   createAccount,
   createEmail,
   createSession,
-  readSignInCode,
 } from '../support/browser/apiDriver';
 import {expect, test} from '../support/browser/appDriver';
 import {
@@ -10,6 +9,7 @@ import {
   fetchOrders,
   launchCart,
 } from '../support/browser/cartDriver';
+import {signIn} from '../support/browser/signInDriver';
 
 const addCouplerAsGuest = async (app, page) => {
   await app.launch({device: {locationPermission: 'granted'}});
@@ -44,11 +44,7 @@ test('a guest signs in, links and orders the item that they chose', async ({
   const email = createEmail();
   const account = await createAccount();
   await addCouplerAsGuest(app, page);
-  await app.tap('Sign in');
-  await app.getField('Email address').fill(email);
-  await app.tap('Send code');
-  await app.getField('6-digit code').waitFor();
-  await app.getField('6-digit code').fill(await readSignInCode(email));
+  await signIn(app, email);
   await app.getField('Account number').fill(account.accountNumber);
   await app.getField('Link code').fill(account.linkCode);
   await app.tap('Link account');

@@ -111,7 +111,7 @@ test('a tool keeps its inputs after a relaunch', async ({app}) => {
   await expect(app.getField('Run length')).toHaveValue('25');
 });
 
-test('the result and the focused field fit above a small phone’s keyboard', async ({
+test("the result and the focused field fit above a small phone's keyboard", async ({
   app,
   page,
 }) => {

@@ -1,30 +1,20 @@
 import {screen} from '@testing-library/react-native';
-import {buildAccount, buildUser} from '../support/fixtures';
+import {buildAccount, buildError} from '../support/fixtures';
 import {
   advanceTime,
   enterText,
-  openTab,
+  listRequests,
+  openAccountRow,
   press,
-  renderApp,
   server,
 } from '../support/renderApp';
 
 const CSV = 'number,date\r\nINV-1,2026-11-03\r\n';
 
-const openAccountRow = async name => {
-  const app = await renderApp({user: buildUser()});
-  await openTab('Account');
-  await press(name);
-  return app;
-};
-
 const chooseFormat = async name => {
   await press(/^Format, /);
   await press(name, 'radio');
 };
-
-const listExportRequests = () =>
-  server.history.get.filter(({url}) => url === '/exports/invoices');
 
 beforeEach(() => {
   server.onGet('/account').reply(200, buildAccount());
@@ -42,7 +32,7 @@ beforeEach(() => {
 
 describe('an export', () => {
   it('remembers its package and codes', async () => {
-    const {device} = await openAccountRow(/^Exports/);
+    await openAccountRow(/^Exports/);
     await chooseFormat(/^Sage 50/);
     await enterText('Nominal code', '5000');
     await enterText('Supplier reference', ' NORTH01 ');
@@ -51,11 +41,19 @@ describe('an export', () => {
     await press(/^Exports/);
     await press('Generate');
 
-    expect(listExportRequests()[0].params).toMatchObject({
+    expect(listRequests('get', '/exports/invoices')[0].params).toMatchObject({
       format: 'sage50',
       nominalCode: '5000',
       supplierReference: 'NORTH01',
     });
+  });
+
+  it('has no byte order mark in an accounting format', async () => {
+    const {device} = await openAccountRow(/^Exports/);
+    await chooseFormat(/^Generic accounting/);
+
+    await press('Generate');
+
     expect(device.shares).toMatchObject([{content: CSV}]);
   });
 
@@ -66,7 +64,7 @@ describe('an export', () => {
     await press('Generate');
 
     expect(screen.getByText('Enter the nominal code')).toBeOnTheScreen();
-    expect(listExportRequests()).toEqual([]);
+    expect(listRequests('get', '/exports/invoices')).toEqual([]);
   });
 
   it.each([
@@ -83,7 +81,7 @@ describe('an export', () => {
   });
 
   it("shows the server's refusal", async () => {
-    const body = {code: 'busy', message: 'Try again in a moment.', fields: {}};
+    const body = buildError('busy', 'Try again in a moment.');
     server.onGet('/exports/invoices').reply(503, JSON.stringify(body));
     await openAccountRow(/^Exports/);
 

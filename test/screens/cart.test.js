@@ -4,6 +4,8 @@ import {EMPTY_FULFILMENT} from '~domain/fulfilment';
 import {getDataKey} from '~utils/storageKeys';
 import {
   buildAccount,
+  buildCataloguePage,
+  buildError,
   buildOrder,
   buildProduct,
   buildStore,
@@ -12,6 +14,7 @@ import {
 import {
   advanceTime,
   enterText,
+  listRequests,
   openTab,
   press,
   renderApp,
@@ -19,32 +22,24 @@ import {
   storeSlice,
 } from '../support/renderApp';
 
-const user = buildUser();
-const socket = buildProduct({id: '1', name: 'Double socket', price: '2.8600'});
-const coupler = buildProduct({id: '2', name: 'Coupler', price: '0.1450'});
+const USER = buildUser();
+const SOCKET = buildProduct({id: '1', name: 'Double socket', price: '2.8600'});
+const COUPLER = buildProduct({id: '2', name: 'Coupler', price: '0.1450'});
 const CREDIT_MESSAGE = 'Exceeds available credit – contact your branch';
 let serverProducts;
 
-const buildError = (code, message = code, fields = {}) => ({
-  code,
-  message,
-  fields,
-});
-
 const getOrderRequests = () =>
-  server.history.post
-    .filter(({url}) => url === '/orders')
-    .map(({data}) => JSON.parse(data));
+  listRequests('post', '/orders').map(({data}) => JSON.parse(data));
 
 const openCart = async device => {
-  await storeSlice(user, 'cart', {
+  await storeSlice(USER, 'cart', {
     lines: [
-      {product: socket, qty: 10},
-      {product: coupler, qty: 7},
+      {product: SOCKET, qty: 10},
+      {product: COUPLER, qty: 7},
     ],
     form: {...EMPTY_FULFILMENT, storeId: '1'},
   });
-  const app = await renderApp({user, device});
+  const app = await renderApp({user: USER, device});
   await press(/Current order/);
   return app;
 };
@@ -58,7 +53,7 @@ const submitWithChangedProducts = async (code, products) => {
 };
 
 beforeEach(() => {
-  serverProducts = [socket, coupler];
+  serverProducts = [SOCKET, COUPLER];
   server.onGet('/account').reply(200, buildAccount());
   server.onGet('/stores').reply(200, {items: [buildStore()]});
   server.onGet('/products').reply(() => [200, {items: serverProducts}]);
@@ -111,10 +106,8 @@ describe('editing the cart', () => {
 
 describe('opening the cart', () => {
   it('hides the toast of the previous screen', async () => {
-    server
-      .onGet('/catalogue')
-      .reply(200, {items: [socket], nextCursor: null, correctedSearch: null});
-    await renderApp({user});
+    server.onGet('/catalogue').reply(200, buildCataloguePage([SOCKET]));
+    await renderApp({user: USER});
     await openTab('Catalogue');
     await press('Add Double socket to order');
     await press(/Current order/);
@@ -208,8 +201,8 @@ describe('submitting', () => {
 
   it('shows a changed price instead of ordering', async () => {
     await submitWithChangedProducts('prices_changed', [
-      {...socket, price: '3.1000'},
-      coupler,
+      {...SOCKET, price: '3.1000'},
+      COUPLER,
     ]);
 
     expect(
@@ -220,8 +213,8 @@ describe('submitting', () => {
 
   it('orders at the new price once confirmed', async () => {
     await submitWithChangedProducts('prices_changed', [
-      {...socket, price: '3.1000'},
-      coupler,
+      {...SOCKET, price: '3.1000'},
+      COUPLER,
     ]);
     await press('Confirm and submit');
     await screen.findByText('Order 10427');
@@ -231,8 +224,8 @@ describe('submitting', () => {
 
   it('leaves out a withdrawn product once confirmed', async () => {
     await submitWithChangedProducts('product_withdrawn', [
-      {...socket, active: false},
-      coupler,
+      {...SOCKET, active: false},
+      COUPLER,
     ]);
     await press('Confirm and submit');
     await screen.findByText('Order 10427');

@@ -1,7 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {FlatList, Linking, Platform} from 'react-native';
 import * as stock from '~domain/stock';
-import {buildProduct, buildStore} from '../support/fixtures';
+import {
+  buildCataloguePage,
+  buildProduct,
+  buildStore,
+} from '../support/fixtures';
 import {
   advanceTime,
   openTab,
@@ -14,13 +18,6 @@ const DEBOUNCE_MS = 200;
 const SOCKET = buildProduct();
 const CABLE = buildProduct({id: '2', code: 'TE25', name: 'Twin and earth'});
 const STORES = [buildStore(), buildStore({id: '2', name: 'York', lat: 53.99})];
-
-const buildPage = (items, overrides) => ({
-  items,
-  nextCursor: null,
-  correctedSearch: null,
-  ...overrides,
-});
 
 /** `getPage` receives the request's parameters and may return a promise. */
 const mockCatalogue = getPage =>
@@ -46,11 +43,11 @@ const searchFor = async text => {
 
 beforeEach(() => {
   server.onGet('/stores').reply(200, {items: STORES});
-  mockCatalogue(() => buildPage([SOCKET, CABLE]));
+  mockCatalogue(() => buildCataloguePage([SOCKET, CABLE]));
 });
 
 describe('search', () => {
-  it('re-renders no row on a keystroke, or while the answer is awaited', async () => {
+  it('re-renders no row on a keystroke, or while the request is pending', async () => {
     await openCatalogue();
     mockCatalogue(() => new Promise(() => {}));
     // Each render of a row calls this once.
@@ -60,7 +57,7 @@ describe('search', () => {
     expect(getStockBadge).not.toHaveBeenCalled();
   });
 
-  it('withdraws the previous results when an answer is slow', async () => {
+  it('hides the previous results when a response is slow', async () => {
     await openCatalogue();
     mockCatalogue(() => new Promise(() => {}));
     await searchFor('rcbo');
@@ -69,17 +66,17 @@ describe('search', () => {
     expect(screen.queryByText(SOCKET.name)).toBeNull();
   });
 
-  it('ignores a late answer to an earlier search', async () => {
+  it('ignores a late response to an earlier search', async () => {
     await openCatalogue();
-    let sendLateAnswer;
+    let sendLateResponse;
     mockCatalogue(({search}) =>
       search === 'twin'
-        ? buildPage([CABLE])
-        : new Promise(resolve => (sendLateAnswer = resolve)),
+        ? buildCataloguePage([CABLE])
+        : new Promise(resolve => (sendLateResponse = resolve)),
     );
     await searchFor('socket');
     await searchFor('twin');
-    sendLateAnswer(buildPage([SOCKET]));
+    sendLateResponse(buildCataloguePage([SOCKET]));
     await advanceTime(100);
     expect(screen.getByText(CABLE.name)).toBeVisible();
     expect(screen.queryByText(SOCKET.name)).toBeNull();
@@ -105,7 +102,9 @@ describe('search', () => {
 
   it('loads the next page at the end of the list', async () => {
     mockCatalogue(({cursor}) =>
-      cursor ? buildPage([CABLE]) : buildPage([SOCKET], {nextCursor: 'next'}),
+      cursor
+        ? buildCataloguePage([CABLE])
+        : buildCataloguePage([SOCKET], {nextCursor: 'next'}),
     );
     await openCatalogue();
     act(() => screen.UNSAFE_getByType(FlatList).props.onEndReached());
@@ -116,7 +115,9 @@ describe('search', () => {
 describe('stock', () => {
   beforeEach(() =>
     mockCatalogue(({storeId}) =>
-      buildPage([{...SOCKET, stockQty: {1: 4, 2: 0}[storeId] ?? null}]),
+      buildCataloguePage([
+        {...SOCKET, stockQty: {1: 4, 2: 0}[storeId] ?? null},
+      ]),
     ),
   );
 

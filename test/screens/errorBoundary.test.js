@@ -38,7 +38,7 @@ describe('ErrorBoundary', () => {
     expect(crashReporter.recordError).toHaveBeenCalledWith(renderError);
   });
 
-  it('offers a way back', () => {
+  it('renders its children again on restart', () => {
     renderCrash();
     shouldThrow = false;
     fireEvent.press(screen.getByRole('button', {name: 'Back to the start'}));

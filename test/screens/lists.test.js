@@ -2,7 +2,12 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import {getDataKey} from '~utils/storageKeys';
-import {buildProduct, buildUser} from '../support/fixtures';
+import {
+  buildError,
+  buildList,
+  buildProduct,
+  buildUser,
+} from '../support/fixtures';
 import {
   advanceTime,
   enterText,
@@ -39,13 +44,9 @@ const RENAME_EDIT = {
 
 const buildLists = products => ({
   items: [
-    {
-      id: 'list-1',
-      name: 'Kitchen',
-      revision: '1',
-      updatedAt: '2027-01-04T09:00:00+00:00',
+    buildList({
       lines: products.map(({id}, sort) => ({productId: id, qty: 7, sort})),
-    },
+    }),
   ],
 });
 
@@ -86,7 +87,9 @@ describe('a list', () => {
       buildProduct({id: `${index + 1}`, name: `Item ${index + 1}`}),
     );
     const syncedLists = buildLists(products);
-    Object.assign(syncedLists.items[0], {revision: '2'}).lines[0].qty = 8;
+    const [syncedList] = syncedLists.items;
+    syncedList.revision = '2';
+    syncedList.lines[0].qty = 8;
     server.onPut('/lists').reply(200, {...syncedLists, refusals: []});
     await openList(products);
     await advanceTime(2000);
@@ -107,7 +110,7 @@ describe('a list', () => {
     );
   });
 
-  it('puts a removed line back in its place on Undo', async () => {
+  it('restores a removed line at its index on Undo', async () => {
     await openList();
     await press('Remove Double socket');
     await press('Undo');
@@ -209,9 +212,7 @@ describe('the edit queue', () => {
   });
 
   it('survives an expired session', async () => {
-    server
-      .onPut('/lists')
-      .reply(401, {code: 'unauthorized', message: 'Sign in', fields: {}});
+    server.onPut('/lists').reply(401, buildError('unauthorized'));
     const {device} = await renderApp({user: USER, device: {isOnline: false}});
     act(() => device.setState({isOnline: true}));
     await screen.findByText(/been signed out/);

@@ -3,40 +3,33 @@ import {readProducts} from '~services/productCache';
 import {
   buildAccount,
   buildOrder,
+  buildPage,
   buildProduct,
-  buildUser,
 } from '../support/fixtures';
 import {
   advanceTime,
   enterText,
-  openTab,
+  listRequests,
+  openAccountRow,
   press,
-  renderApp,
   server,
 } from '../support/renderApp';
 
-const order = buildOrder();
+const ORDER = buildOrder();
 
-const openOrders = async () => {
-  await renderApp({user: buildUser()});
-  await openTab('Account');
-  await press(/^Orders/);
-};
+const openOrders = () => openAccountRow(/^Orders/);
 
 const openOrder = async () => {
   await openOrders();
   await press(/Order 10427/);
 };
 
-const getLastOrdersQuery = () =>
-  server.history.get.findLast(({url}) => url === '/orders').params;
+const getLastOrdersQuery = () => listRequests('get', '/orders').at(-1).params;
 
 beforeEach(() => {
   server.onGet('/account').reply(200, buildAccount());
-  server.onGet('/orders/1').reply(200, order);
-  server
-    .onGet('/orders')
-    .reply(200, {items: [{...order, lineCount: 1}], nextCursor: null});
+  server.onGet('/orders/1').reply(200, ORDER);
+  server.onGet('/orders').reply(200, buildPage([{...ORDER, lineCount: 1}]));
 });
 
 describe('orders', () => {
@@ -58,7 +51,7 @@ describe('orders', () => {
   it('follows the status of an open order on screen', async () => {
     await openOrder();
     await screen.findByText('Ready to collect');
-    server.onGet('/orders/1').reply(200, {...order, status: 'cancelled'});
+    server.onGet('/orders/1').reply(200, {...ORDER, status: 'cancelled'});
     await advanceTime(16000);
 
     expect(screen.getByText('Cancelled')).toBeOnTheScreen();

@@ -2,12 +2,15 @@ import {screen} from '@testing-library/react-native';
 import {
   buildAccount,
   buildOrder,
+  buildPage,
   buildProduct,
   buildStore,
   buildUser,
 } from '../support/fixtures';
 import {
   enterText,
+  listRequests,
+  openAccountRow,
   openTab,
   press,
   pressAndDismiss,
@@ -15,7 +18,7 @@ import {
   server,
 } from '../support/renderApp';
 
-const quote = {
+const QUOTE = {
   id: '7',
   number: 'Q-5203',
   title: 'Board change',
@@ -29,9 +32,7 @@ const quote = {
 };
 
 const openQuote = async () => {
-  await renderApp({user: buildUser(), device: {locationPermission: 'granted'}});
-  await openTab('Account');
-  await press(/^Quotations/);
+  await openAccountRow(/^Quotations/, {locationPermission: 'granted'});
   await press(/^Q-5203/);
 };
 
@@ -41,18 +42,13 @@ const openAcceptance = async () => {
   await screen.findByText('Leeds Central');
 };
 
-const listAnswers = () =>
-  server.history.post.filter(({url}) => url.startsWith('/quotes'));
-
 beforeEach(() => {
   server.onGet('/account').reply(200, buildAccount());
   server.onGet('/stores').reply(200, {items: [buildStore()]});
-  server.onGet('/quotes/7').reply(200, quote);
-  server.onGet('/quotes').reply(200, {
-    items: [{...quote, lineCount: 1}],
-    nextCursor: null,
-    openCount: 1,
-  });
+  server.onGet('/quotes/7').reply(200, QUOTE);
+  server
+    .onGet('/quotes')
+    .reply(200, buildPage([{...QUOTE, lineCount: 1}], {openCount: 1}));
 });
 
 describe('a quote', () => {
@@ -72,7 +68,9 @@ describe('a quote', () => {
     await press('Accept and order');
 
     expect(await screen.findByText('Order 10427')).toBeOnTheScreen();
-    expect(JSON.parse(listAnswers()[0].data)).toMatchObject({
+    expect(
+      JSON.parse(listRequests('post', '/quotes/7/accept')[0].data),
+    ).toMatchObject({
       poRef: 'J-104',
       storeId: '1',
       total: '28.60',
@@ -89,17 +87,17 @@ describe('a quote', () => {
     expect(await screen.findByDisplayValue('J-104')).toBeOnTheScreen();
   });
 
-  it('is not declined when the question is cancelled', async () => {
+  it('is not declined when the confirmation is cancelled', async () => {
     await openQuote();
 
     await press('Decline');
     await pressAndDismiss('Cancel');
 
-    expect(listAnswers()).toEqual([]);
+    expect(listRequests('post', '/quotes/7/decline')).toEqual([]);
   });
 
   it('is declined once that is confirmed', async () => {
-    const declinedQuote = {...quote, status: 'declined'};
+    const declinedQuote = {...QUOTE, status: 'declined'};
     server.onPost('/quotes/7/decline').reply(200, declinedQuote);
     await openQuote();
     await press('Decline');

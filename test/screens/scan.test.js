@@ -145,15 +145,15 @@ describe('look up', () => {
     expect(queryProductHeading()).toBeVisible();
   });
 
-  it('opens nothing when the answer comes after the user has left', async () => {
-    let sendAnswer;
+  it('opens nothing when the response arrives after the user has left', async () => {
+    let sendResponse;
     server
       .onGet(`/products/barcode/${SOCKET_CODE}`)
-      .reply(() => new Promise(resolve => (sendAnswer = resolve)));
+      .reply(() => new Promise(resolve => (sendResponse = resolve)));
     await openScan();
     await showCode(SOCKET_CODE);
     await openTab('Account');
-    sendAnswer([200, {items: [SOCKET]}]);
+    sendResponse([200, {items: [SOCKET]}]);
     await advanceTime(100);
     expect(queryProductHeading()).toBeNull();
   });
@@ -170,10 +170,17 @@ describe('look up', () => {
 });
 
 describe('continuous mode', () => {
-  it('adds a held label once, with one vibration', async () => {
+  it('adds a label that stays in view once', async () => {
     await openContinuousScan();
     await showCode(SOCKET_CODE, 6000);
     expect(getQuantityText()).toBe('1');
+  });
+
+  it('vibrates once for a label that stays in view', async () => {
+    await openContinuousScan();
+
+    await showCode(SOCKET_CODE, 6000);
+
     expect(Vibration.vibrate).toHaveBeenCalledTimes(1);
   });
 

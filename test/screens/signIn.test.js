@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildAccount, buildUser} from '../support/fixtures';
+import {buildAccount, buildError, buildUser} from '../support/fixtures';
 import {
   advanceTime,
   enterText,
@@ -10,11 +10,8 @@ import {
   server,
 } from '../support/renderApp';
 
-const buildFieldError = (field, message) => ({
-  code: 'invalid',
-  message,
-  fields: {[field]: message},
-});
+const buildFieldError = (field, message) =>
+  buildError('invalid', message, {[field]: message});
 
 const openEmailStep = async () => {
   const app = await renderApp();
@@ -40,9 +37,7 @@ const signInAfterExpiry = async userId => {
     .reply(200, {token: 'new-token', user: buildUser({id: userId})});
   await renderApp({user: buildUser({id: '1'})});
   await openTab('Account');
-  server
-    .onGet('/orders')
-    .replyOnce(401, {code: 'unauthorized', message: 'Sign in', fields: {}});
+  server.onGet('/orders').replyOnce(401, buildError('unauthorized'));
   await press(/^Orders/);
   await screen.findByText(/been signed out/);
   await press('Sign in');
@@ -107,9 +102,7 @@ describe('sign-in', () => {
   });
 
   it('returns to sign-in on a 401', async () => {
-    server
-      .onGet('/auth/user')
-      .reply(401, {code: 'unauthorized', message: 'Sign in', fields: {}});
+    server.onGet('/auth/user').reply(401, buildError('unauthorized'));
     await renderApp({user: buildUser()});
 
     expect(await screen.findByText(/been signed out/)).toBeOnTheScreen();

@@ -4,6 +4,7 @@ import {buildProduct} from '../support/fixtures';
 import {
   advanceTime,
   enterText,
+  listRequests,
   press,
   renderApp,
   server,
@@ -87,9 +88,7 @@ describe('cable sizing', () => {
   it('asks for the calculated cable', async () => {
     await sizeShower();
 
-    expect(
-      server.history.get.find(({url}) => url === '/cables').params,
-    ).toEqual({
+    expect(listRequests('get', '/cables')[0].params).toEqual({
       cableType: 'twin_and_earth',
       sizeMm2: 10,
       conductors: 'single_phase',
@@ -98,7 +97,7 @@ describe('cable sizing', () => {
     });
   });
 
-  it('withdraws an offer as soon as the run changes', async () => {
+  it('hides an offer as soon as the run changes', async () => {
     await sizeShower();
     await screen.findByRole('button', {name: 'Add to order'});
     await enterText('Run length', '80');

@@ -81,3 +81,27 @@ export const buildOrder = overrides => ({
   timeline: [{status: 'submitted', occurredAt: '2027-01-04T07:42:00+00:00'}],
   ...overrides,
 });
+
+export const buildList = overrides => ({
+  id: 'list-1',
+  name: 'Kitchen',
+  revision: '1',
+  updatedAt: '2027-01-04T09:00:00+00:00',
+  lines: [{productId: '1', qty: 2, sort: 0}],
+  ...overrides,
+});
+
+export const buildPage = (items, overrides) => ({
+  items,
+  nextCursor: null,
+  ...overrides,
+});
+
+export const buildCataloguePage = (items, overrides) =>
+  buildPage(items, {correctedSearch: null, ...overrides});
+
+export const buildError = (code, message = code, fields = {}) => ({
+  code,
+  message,
+  fields,
+});

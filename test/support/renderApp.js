@@ -7,16 +7,24 @@ import {DEVICE_SCOPE, getDataKey, getUserScope} from '~utils/storageKeys';
 import createStandIns from '../../dev/preview/createStandIns';
 import App from '../../src/App';
 import createCrashReporter from './crashReporter';
+import {buildUser} from './fixtures';
 import serializeSlice from './serializeSlice';
+
+// A Monday, after the fixtures' timestamps and within the store's hours.
+const START_TIME = new Date('2027-01-11T10:00:00Z');
 
 /** The API as the app sees it. A request with no handler gets a 404. */
 export const server = new MockAdapter(axios);
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  jest.useFakeTimers({now: START_TIME});
   server.reset();
   await AsyncStorage.clear();
 });
+
+/** Returns the requests that the app has sent to `url`, oldest first. */
+export const listRequests = (method, url) =>
+  server.history[method].filter(request => request.url === url);
 
 /** Stores `state` as redux-persist would for the slice `name` of `user`. */
 export const storeSlice = (user, name, state) =>
@@ -55,6 +63,14 @@ export const press = async (name, role = 'button') => {
 };
 
 export const openTab = name => press(name, 'tab');
+
+/** Renders the app for a linked user, and opens a row of the Account tab. */
+export const openAccountRow = async (name, device) => {
+  const app = await renderApp({user: buildUser(), device});
+  await openTab('Account');
+  await press(name);
+  return app;
+};
 
 export const enterText = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

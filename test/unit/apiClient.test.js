@@ -3,10 +3,10 @@ import MockAdapter from 'axios-mock-adapter';
 import createApiClient from '~services/apiClient';
 import {getPayloadSchema} from '~services/payloadSchemas';
 import openApi from '../../server/openapi.json';
-import {buildAccount, buildOrder} from '../support/fixtures';
+import {buildAccount, buildError, buildOrder} from '../support/fixtures';
 
 const server = new MockAdapter(axios);
-const UNAUTHORIZED = {code: 'unauthorized', message: 'Sign in', fields: {}};
+const UNAUTHORIZED = buildError('unauthorized');
 
 const createClient = overrides => {
   const options = {
@@ -52,7 +52,7 @@ describe('API client', () => {
     expect(onUnauthorized).not.toHaveBeenCalled();
   });
 
-  it("does not take a captive portal's 403 for a refusal", async () => {
+  it("does not treat a captive portal's 403 as a refusal", async () => {
     server.onPost('/orders').reply(403, '<html>Log in to Wi-Fi</html>');
     const error = await getRejection(createClient().api.post('/orders', {}));
 

@@ -1,13 +1,13 @@
 import reducer, {cartActions} from '~redux/reducers/cartSlice';
 import {buildProduct} from '../support/fixtures';
 
-const socket = buildProduct({id: '1', price: '2.8600'});
-const addSocket = cartActions.linesAdded([{product: socket, qty: 1}]);
+const SOCKET = buildProduct({id: '1', price: '2.8600'});
+const addSocket = cartActions.linesAdded([{product: SOCKET, qty: 1}]);
 
 const applyActions = (...actions) => actions.reduce(reducer, undefined);
 
 const refreshPrice = price =>
-  cartActions.productsRefreshed({ids: ['1'], products: [{...socket, price}]});
+  cartActions.productsRefreshed({ids: ['1'], products: [{...SOCKET, price}]});
 
 describe('cart', () => {
   it('remembers the agreed price through several changes', () => {

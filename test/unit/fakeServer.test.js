@@ -94,7 +94,7 @@ describe('the fake server', () => {
     expect(getSchemaErrors(schema, await response.json())).toEqual([]);
   });
 
-  it('lets a later request overtake one in mode delay', async () => {
+  it('does not block other requests in mode delay', async () => {
     await sendRequest('PUT', '/dev/mode/delay');
     const delayedResponse = sendRequest('GET', '/account');
 

@@ -1,6 +1,6 @@
 import {EMPTY_FULFILMENT, validateFulfilment} from '~domain/fulfilment';
 
-const delivery = {
+const DELIVERY = {
   ...EMPTY_FULFILMENT,
   fulfilment: 'delivery',
   address: '4 Mill Lane',
@@ -16,7 +16,7 @@ describe('validateFulfilment', () => {
   });
 
   it('sends no address with a collection', () => {
-    const form = {...delivery, fulfilment: 'collection', storeId: '1'};
+    const form = {...DELIVERY, fulfilment: 'collection', storeId: '1'};
 
     expect(validateFulfilment(form).fields).toEqual({
       fulfilment: 'collection',
@@ -29,7 +29,7 @@ describe('validateFulfilment', () => {
   it.each(['ls115ab', ' LS11  5AB ', 'Ls11 5aB'])(
     'normalises the postcode "%s"',
     postcode => {
-      const {fields} = validateFulfilment({...delivery, postcode});
+      const {fields} = validateFulfilment({...DELIVERY, postcode});
 
       expect(fields.deliveryAddress.postcode).toBe('LS11 5AB');
     },
@@ -39,7 +39,7 @@ describe('validateFulfilment', () => {
     'accepts the phone number "%s"',
     contactPhone => {
       expect(
-        validateFulfilment({...delivery, contactPhone}).errors,
+        validateFulfilment({...DELIVERY, contactPhone}).errors,
       ).toBeUndefined();
     },
   );
@@ -50,7 +50,7 @@ describe('validateFulfilment', () => {
     ['contactPhone', '900123'],
     ['poRef', 'J'.repeat(41)],
   ])('reports an invalid %s', (name, value) => {
-    const {errors} = validateFulfilment({...delivery, [name]: value});
+    const {errors} = validateFulfilment({...DELIVERY, [name]: value});
 
     expect(Object.keys(errors)).toEqual([name]);
   });

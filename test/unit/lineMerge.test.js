@@ -1,46 +1,46 @@
 import {mergeLines} from '~domain/lineMerge';
 import {buildProduct} from '../support/fixtures';
 
-const socket = buildProduct({id: '1'});
-const backBox = buildProduct({id: '2'});
+const SOCKET = buildProduct({id: '1'});
+const BACK_BOX = buildProduct({id: '2'});
 
 describe('mergeLines', () => {
   it('increases the quantity of a product that is present', () => {
     const {lines} = mergeLines(
-      [{product: socket, qty: 2}],
-      [{product: socket, qty: 3}],
+      [{product: SOCKET, qty: 2}],
+      [{product: SOCKET, qty: 3}],
       200,
     );
 
-    expect(lines).toEqual([{product: socket, qty: 5}]);
+    expect(lines).toEqual([{product: SOCKET, qty: 5}]);
   });
 
   it('reports the quantity that would pass 9999', () => {
     const {omissions} = mergeLines(
-      [{product: socket, qty: 9990}],
-      [{product: socket, qty: 12}],
+      [{product: SOCKET, qty: 9990}],
+      [{product: SOCKET, qty: 12}],
       200,
     );
 
     expect(omissions).toEqual([
-      {product: socket, qty: 3, reason: 'quantityLimit'},
+      {product: SOCKET, qty: 3, reason: 'quantityLimit'},
     ]);
   });
 
   it('reports a new line beyond the line limit', () => {
     const {omissions} = mergeLines(
-      [{product: socket, qty: 1}],
-      [{product: backBox, qty: 4}],
+      [{product: SOCKET, qty: 1}],
+      [{product: BACK_BOX, qty: 4}],
       1,
     );
 
     expect(omissions).toEqual([
-      {product: backBox, qty: 4, reason: 'lineLimit'},
+      {product: BACK_BOX, qty: 4, reason: 'lineLimit'},
     ]);
   });
 
   it('still increases a line at the line limit', () => {
-    const line = {product: socket, qty: 1};
+    const line = {product: SOCKET, qty: 1};
 
     expect(mergeLines([line], [line], 1).lines[0].qty).toBe(2);
   });

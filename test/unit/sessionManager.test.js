@@ -7,17 +7,22 @@ import {MAX_CACHE_CHARACTERS} from '~services/queryCache';
 import {getCacheKey} from '~utils/storageKeys';
 import createStandIns from '../../dev/preview/createStandIns';
 import createCrashReporter from '../support/crashReporter';
-import {buildAccount, buildProduct, buildUser} from '../support/fixtures';
+import {
+  buildAccount,
+  buildError,
+  buildProduct,
+  buildUser,
+} from '../support/fixtures';
 
 const server = new MockAdapter(axios);
-const user = buildUser({id: '1'});
+const USER = buildUser({id: '1'});
 const CACHE_KEY = getCacheKey('user-1', 'queries');
 const DAY_MS = 24 * 60 * 60 * 1000;
 let adapters;
 
 const flushWrites = () => jest.advanceTimersByTimeAsync(2000);
 
-const launch = async () => {
+const launchManager = async () => {
   const manager = createSessionManager(adapters);
   await manager.restoreSession();
   return manager;
@@ -25,8 +30,8 @@ const launch = async () => {
 
 /** Signs in, then stores a cart line and the account's figures. */
 const launchWithData = async () => {
-  const manager = await launch();
-  await manager.startSession({token: 'secret-token', user});
+  const manager = await launchManager();
+  await manager.startSession({token: 'secret-token', user: USER});
   manager
     .getSnapshot()
     .store.dispatch(
@@ -47,7 +52,7 @@ const readAllStorage = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
 
 const sendRefusedRequest = async (manager, status, code) => {
-  server.onGet('/account').reply(status, {code, message: 'No', fields: {}});
+  server.onGet('/account').reply(status, buildError(code));
   await manager.api.get('/account').catch(() => {});
   await flushWrites();
 };
@@ -65,9 +70,9 @@ beforeEach(async () => {
 describe('launch', () => {
   it('restores the user with no network call', async () => {
     await launchWithData();
-    const manager = await launch();
+    const manager = await launchManager();
 
-    expect(manager.getSnapshot().user).toEqual(user);
+    expect(manager.getSnapshot().user).toEqual(USER);
     expect(server.history).toHaveLength(0);
   });
 
@@ -75,7 +80,7 @@ describe('launch', () => {
     await launchWithData();
     jest.setSystemTime(Date.now() + 30 * DAY_MS);
 
-    expect(getCachedAccount(await launch())).toEqual(buildAccount());
+    expect(getCachedAccount(await launchManager())).toEqual(buildAccount());
   });
 
   it('restores a query whose last refetch failed', async () => {
@@ -87,7 +92,7 @@ describe('launch', () => {
     });
     await flushWrites();
 
-    expect(getCachedAccount(await launch())).toEqual(buildAccount());
+    expect(getCachedAccount(await launchManager())).toEqual(buildAccount());
   });
 
   it('keeps the cart when the cache is corrupt', async () => {
@@ -96,14 +101,14 @@ describe('launch', () => {
     jest.spyOn(console, 'error').mockImplementationOnce(() => {});
     jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
 
-    expect(getCartLines(await launch())).toHaveLength(1);
+    expect(getCartLines(await launchManager())).toHaveLength(1);
   });
 
   it('ignores a keychain token that outlived an uninstall', async () => {
     await launchWithData();
     await AsyncStorage.clear();
 
-    expect((await launch()).getSnapshot().user).toBeNull();
+    expect((await launchManager()).getSnapshot().user).toBeNull();
   });
 });
 
@@ -125,14 +130,14 @@ describe('storage', () => {
     expect(length).toBeLessThan(MAX_CACHE_CHARACTERS + 1000);
   });
 
-  it('evicts the cache to make room for the cart', async () => {
+  it('evicts the cache when a write of the cart fails', async () => {
     const manager = await launchWithData();
     AsyncStorage.setItem.mockRejectedValueOnce(new Error('SQLITE_FULL'));
     const {store, flushStore} = manager.getSnapshot();
     store.dispatch(cartActions.quantityChanged({productId: '1', qty: 9}));
     await flushStore();
 
-    expect(getCartLines(await launch())[0].qty).toBe(9);
+    expect(getCartLines(await launchManager())[0].qty).toBe(9);
   });
 });
 
@@ -167,14 +172,14 @@ describe('refusals', () => {
   it('keeps the cart through a 401 and the next sign-in', async () => {
     const manager = await launchWithData();
     await sendRefusedRequest(manager, 401, 'unauthorized');
-    await manager.startSession({token: 'new-token', user});
+    await manager.startSession({token: 'new-token', user: USER});
 
     expect(getCartLines(manager)[0].qty).toBe(3);
   });
 
   it('drops the restored account data of a user who was unlinked', async () => {
     await launchWithData();
-    const manager = await launch();
+    const manager = await launchManager();
     await sendRefusedRequest(manager, 409, 'account_not_linked');
 
     expect(getCachedAccount(manager)).toBeUndefined();

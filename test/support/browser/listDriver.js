@@ -1,6 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {callApi, fetchProduct} from './apiDriver';
 
+export const SOCKET_QUANTITY = /^Quantity of .*Socket/;
+export const TAPE_QUANTITY = /^Quantity of .*Tape/;
+
 /** Sends `edits` as another phone of the same user would. */
 export const sendEdits = ({token}, ...edits) =>
   callApi('PUT', '/lists', {

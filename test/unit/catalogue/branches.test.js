@@ -55,7 +55,12 @@ describe('findUserBranch', () => {
   it.each([
     ['the chosen branch', NEAR_STOKE, '3', 'Alnwick'],
     ['the nearest if none is chosen', NEAR_STOKE, null, 'Potteries'],
-    ['the nearest if the chosen one has gone', NEAR_STOKE, '9', 'Potteries'],
+    [
+      'the nearest if the chosen one is not listed',
+      NEAR_STOKE,
+      '9',
+      'Potteries',
+    ],
     ['none without a position or a choice', null, null, undefined],
   ])('is %s', (_description, position, chosenStoreId, expectedName) => {
     const branches = sortBranches(STORES, position);

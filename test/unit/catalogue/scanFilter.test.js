@@ -20,7 +20,7 @@ const createCamera = () => {
     scans,
     showFrames,
     allowRepeat: filter.allowRepeat,
-    pauseFor: milliseconds => {
+    pauseScanning: milliseconds => {
       filter.pauseSuppression(now);
       now += milliseconds;
       filter.resumeSuppression(now);
@@ -82,7 +82,7 @@ describe('debounce', () => {
   });
 });
 
-describe('a held label', () => {
+describe('a label that stays in view', () => {
   it('is accepted once in a minute', () => {
     const camera = createCamera();
     camera.showFrames([SOCKET], 600);
@@ -111,19 +111,19 @@ describe('a held label', () => {
     expect(camera.scans).toEqual([SOCKET]);
   });
 
-  it('stays held across a pause', () => {
+  it('stays suppressed across a pause', () => {
     const camera = createCamera();
     camera.showFrames([SOCKET], 3);
-    camera.pauseFor(60000);
+    camera.pauseScanning(60000);
     camera.showFrames([SOCKET], 100);
     expect(camera.scans).toEqual([SOCKET]);
   });
 
-  it('is not held again by a pause after it left the view', () => {
+  it('is not suppressed again by a pause after it left the view', () => {
     const camera = createCamera();
     camera.showFrames([SOCKET], 3);
     camera.showFrames([], 20);
-    camera.pauseFor(60000);
+    camera.pauseScanning(60000);
     camera.showFrames([SOCKET], 3);
     expect(camera.scans).toEqual([SOCKET, SOCKET]);
   });

@@ -4,9 +4,9 @@ import {
   isJointNeeded,
   isOfferInStock,
 } from '~domain/electrical/cableOffers';
-import {createCircuit} from './circuitFixtures';
+import {buildCircuit} from './circuitFixtures';
 
-const createLine = ({stockQty = null, ...overrides} = {}) => ({
+const buildLine = ({stockQty = null, ...overrides} = {}) => ({
   product: {unit: 'drum', stockQty},
   qty: 1,
   unitLengthM: 50,
@@ -17,28 +17,28 @@ const createLine = ({stockQty = null, ...overrides} = {}) => ({
 describe('offer parameters', () => {
   it('are null when no size passes', () => {
     const report = {sizeMm2: 16, verdict: 'fail'};
-    expect(getOfferParams({circuit: createCircuit(), report})).toBeNull();
+    expect(getOfferParams({circuit: buildCircuit(), report})).toBeNull();
   });
 
   it.each([
     [true, 'three_phase_and_neutral'],
     [false, 'three_phase'],
   ])('follow hasNeutral = %s for three phase', (hasNeutral, expected) => {
-    const circuit = createCircuit({phase: 'three', hasNeutral});
+    const circuit = buildCircuit({phase: 'three', hasNeutral});
     const report = {sizeMm2: 4, verdict: 'pass'};
     expect(getOfferParams({circuit, report}).conductors).toBe(expected);
   });
 });
 
 describe('an offer', () => {
-  const CUT = createLine({qty: 18, unitLengthM: 1});
-  const TWO_DRUMS = createLine({qty: 2, isOneLength: false});
+  const CUT = buildLine({qty: 18, unitLengthM: 1});
+  const TWO_DRUMS = buildLine({qty: 2, isOneLength: false});
 
   it.each([
     ['18 m cut', [CUT]],
     ['2 × 50 m drum', [TWO_DRUMS]],
     ['3 colours, each 18 m cut', [CUT, CUT, CUT]],
-    ['3 colours', [CUT, CUT, createLine()]],
+    ['3 colours', [CUT, CUT, buildLine()]],
   ])('is described as "%s"', (expected, lines) => {
     expect(describeOfferLength({lines})).toBe(expected);
   });
@@ -55,7 +55,7 @@ describe('an offer', () => {
     [17, false],
     [null, null],
   ])('of 18 m with a stock of %s is in stock: %s', (stockQty, expected) => {
-    const lines = [createLine({qty: 18, stockQty})];
+    const lines = [buildLine({qty: 18, stockQty})];
     expect(isOfferInStock({lines})).toBe(expected);
   });
 });

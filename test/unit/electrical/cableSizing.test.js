@@ -1,13 +1,13 @@
 import {sizeCable} from '~domain/electrical/cableSizing';
-import {createCircuit} from './circuitFixtures';
+import {buildCircuit} from './circuitFixtures';
 
-const sizeWith = overrides => sizeCable(createCircuit(overrides));
-const getChecks = overrides => sizeWith(overrides).size.checks;
+const sizeCircuit = overrides => sizeCable(buildCircuit(overrides));
+const getChecks = overrides => sizeCircuit(overrides).size.checks;
 
 describe('capacity', () => {
   it('sizes on the breaker, not the load', () => {
     // 2.5 mm² carries the 26 A load, but not 32 A ÷ 0.94 = 34.04 A.
-    const {size} = sizeWith({currentA: 26.09, temperatureC: 35});
+    const {size} = sizeCircuit({currentA: 26.09, temperatureC: 35});
     expect(size.sizeMm2).toBe(4);
   });
 
@@ -18,7 +18,11 @@ describe('capacity', () => {
 
   it('accepts a derated rating exactly equal to the breaker', () => {
     // 40 A × 0.8 = 32 A.
-    const {size} = sizeWith({type: 'multicore', method: 'E', circuitCount: 2});
+    const {size} = sizeCircuit({
+      type: 'multicore',
+      method: 'E',
+      circuitCount: 2,
+    });
     expect(size.sizeMm2).toBe(4);
   });
 
@@ -70,20 +74,20 @@ describe('capacity', () => {
   });
 
   it('rates 90 °C cable at 70 °C by default', () => {
-    expect(sizeWith({type: 'xlpe_swa'}).size).toMatchObject({
+    expect(sizeCircuit({type: 'xlpe_swa'}).size).toMatchObject({
       sizeMm2: 4,
       ratingA: 38,
     });
   });
 
   it('uses the 90 °C rating when the terminals allow it', () => {
-    const {size} = sizeWith({type: 'xlpe_swa', has90CTerminals: true});
+    const {size} = sizeCircuit({type: 'xlpe_swa', has90CTerminals: true});
     expect(size).toMatchObject({sizeMm2: 2.5, ratingA: 36});
   });
 
   it('reads single-phase SWA from the two-loaded-core column', () => {
     // The three-phase column gives 25 A, which would need the next size.
-    const {size} = sizeWith({
+    const {size} = sizeCircuit({
       type: 'pvc_swa',
       currentA: 20,
       breakerRatingA: 25,
@@ -117,7 +121,7 @@ describe('refusals', () => {
     ['a 40 A ring', {circuitType: 'ring', breakerRatingA: 40}, 'circuitType'],
     ['a Ze above the Zs limit', {type: 'singles', curve: 'D'}, 'zeOhms'],
   ])('refuses %s', (_name, overrides, field) => {
-    expect(sizeWith(overrides).refusal.field).toBe(field);
+    expect(sizeCircuit(overrides).refusal.field).toBe(field);
   });
 });
 
@@ -127,7 +131,7 @@ describe('minimum size', () => {
     ['power', 1.5],
   ])('is enforced for %s', (circuitType, expectedMm2) => {
     expect(
-      sizeWith({circuitType, currentA: 1, breakerRatingA: 6}),
+      sizeCircuit({circuitType, currentA: 1, breakerRatingA: 6}),
     ).toMatchObject({
       size: {sizeMm2: expectedMm2},
       decidingCheckId: 'minimumSize',
@@ -139,7 +143,7 @@ describe('voltage drop', () => {
   it('holds lighting to 3%', () => {
     // 1 mm² drops 44 × 5 × 40 ÷ 1000 = 8.8 V, which is 3.8%.
     expect(
-      sizeWith({
+      sizeCircuit({
         circuitType: 'lighting',
         currentA: 5,
         breakerRatingA: 6,
@@ -149,7 +153,7 @@ describe('voltage drop', () => {
   });
 
   it('reports the largest size as a fail when none passes', () => {
-    expect(sizeWith({lengthM: 500}).size).toMatchObject({
+    expect(sizeCircuit({lengthM: 500}).size).toMatchObject({
       sizeMm2: 16,
       verdict: 'fail',
     });
@@ -159,7 +163,7 @@ describe('voltage drop', () => {
 describe('Zs', () => {
   it('can decide the size', () => {
     // 4 mm²: 0.35 + 16.71 × 20 × 1.2 ÷ 1000 = 0.75, above a C32's 0.68.
-    expect(sizeWith({curve: 'C', lengthM: 20})).toMatchObject({
+    expect(sizeCircuit({curve: 'C', lengthM: 20})).toMatchObject({
       size: {sizeMm2: 6},
       decidingCheckId: 'zs',
     });
@@ -174,7 +178,9 @@ describe('Zs', () => {
 
   it('fails a value that only rounds to the limit', () => {
     // 4 mm²: 1.17 + 0.20052 = 1.37052.
-    expect(sizeWith({zeOhms: 1.17}).smallerSize.checks.zs.verdict).toBe('fail');
+    expect(sizeCircuit({zeOhms: 1.17}).smallerSize.checks.zs.verdict).toBe(
+      'fail',
+    );
   });
 
   it('uses an equal core and 1.28 for cable at 90 °C', () => {
@@ -192,7 +198,7 @@ describe('Zs', () => {
   };
 
   it('is unchecked above 35 mm²', () => {
-    expect(sizeWith(SUBMAIN).size).toMatchObject({
+    expect(sizeCircuit(SUBMAIN).size).toMatchObject({
       sizeMm2: 70,
       verdict: 'unchecked',
     });
@@ -200,7 +206,7 @@ describe('Zs', () => {
 
   it('rejects a size above 35 mm² whose resistance alone fails', () => {
     // 70 mm² adds 0.0129 to 0.34, above the limit of 0.35; 95 mm² adds 0.0093.
-    const {size} = sizeWith({...SUBMAIN, zeOhms: 0.34, lengthM: 20});
+    const {size} = sizeCircuit({...SUBMAIN, zeOhms: 0.34, lengthM: 20});
     expect(size.sizeMm2).toBe(95);
   });
 
@@ -225,10 +231,10 @@ describe('ring final', () => {
   });
 
   it('needs 2.5 mm² although 1.5 mm² is rated 20 A', () => {
-    expect(sizeWith(RING).size.sizeMm2).toBe(2.5);
+    expect(sizeCircuit(RING).size.sizeMm2).toBe(2.5);
   });
 
   it('needs 4 mm² when 2.5 mm² is rated below 20 A', () => {
-    expect(sizeWith({...RING, method: '101'}).size.sizeMm2).toBe(4);
+    expect(sizeCircuit({...RING, method: '101'}).size.sizeMm2).toBe(4);
   });
 });

@@ -61,7 +61,7 @@ describe('a 9.5 kW shower on a B50 over 18 m', () => {
     expect(circuit.arrangement).toBe('bunched');
   });
 
-  it('gives no report while a folded input is invalid', () => {
+  it('gives no report while a collapsed input is invalid', () => {
     expect(evaluateShower({circuitCount: '1.5'})).toEqual({
       errors: {circuitCount: 'Enter a whole number from 1 to 99'},
       hasConditionError: true,

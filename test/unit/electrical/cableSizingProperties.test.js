@@ -12,7 +12,7 @@ import {
 import {
   ALL_SELECTIONS,
   PROPERTY_OPTIONS,
-  createCircuit,
+  buildCircuit,
 } from './circuitFixtures';
 
 const circuits = fc
@@ -30,7 +30,7 @@ const circuits = fc
     has90CTerminals: fc.boolean(),
   })
   .map(({selection, loadPercent, ...inputs}) =>
-    createCircuit({
+    buildCircuit({
       ...selection,
       ...inputs,
       voltageV: selection.phase === 'three' ? 400 : 230,
@@ -81,8 +81,10 @@ describe('cable sizing', () => {
     'never gives a smaller cable as %s rises',
     name => {
       assertProperty(circuits, fc.nat(40), (circuit, increase) => {
-        const harsher = {...circuit, [name]: circuit[name] + increase};
-        expect(getSizeMm2(harsher)).toBeGreaterThanOrEqual(getSizeMm2(circuit));
+        const increasedCircuit = {...circuit, [name]: circuit[name] + increase};
+        expect(getSizeMm2(increasedCircuit)).toBeGreaterThanOrEqual(
+          getSizeMm2(circuit),
+        );
       });
     },
   );

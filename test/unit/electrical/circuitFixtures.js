@@ -9,7 +9,7 @@ export const ALL_SELECTIONS = Object.keys(CABLE_TYPES).flatMap(type =>
 );
 
 /** A 32 A radial in twin and earth, clipped direct, at reference conditions. */
-export const createCircuit = overrides => ({
+export const buildCircuit = overrides => ({
   type: 'twin_and_earth',
   method: 'C',
   phase: 'single',

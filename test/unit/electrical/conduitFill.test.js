@@ -18,22 +18,22 @@ import {
 } from '~domain/electrical/forms/conduitFillForm';
 import {PROPERTY_OPTIONS} from './circuitFixtures';
 
-const createSingles = (sizeMm2, count) => ({kind: 'stranded', sizeMm2, count});
+const buildSingles = (sizeMm2, count) => ({kind: 'stranded', sizeMm2, count});
 
-const evaluate = (cables, inputs) =>
+const evaluateForm = (cables, inputs) =>
   evaluateConduitFillForm({...DEFAULT_CONDUIT_FILL_INPUTS, cables, ...inputs})
     .result;
 
 describe('the 40% rule', () => {
   it('passes six 2.5 mm² singles on the bore of 20 mm PVC at 38.4%', () => {
-    expect(evaluate([createSingles(2.5, 6)])).toMatchObject({
+    expect(evaluateForm([buildSingles(2.5, 6)])).toMatchObject({
       fill: {fillPercent: expect.closeTo(38.449, 3)},
       verdict: 'pass',
     });
   });
 
   it('fails six 6 mm² singles at 65% and suggests 25 mm', () => {
-    expect(evaluate([createSingles(6, 6)])).toMatchObject({
+    expect(evaluateForm([buildSingles(6, 6)])).toMatchObject({
       fill: {fillPercent: expect.closeTo(65, 1)},
       verdict: 'fail',
       suggestion: {diameterMm: 25, verdict: 'pass'},
@@ -41,12 +41,12 @@ describe('the 40% rule', () => {
   });
 
   it('suggests nothing when the largest conduit fails', () => {
-    expect(evaluate([createSingles(25, 20)]).suggestion).toBeNull();
+    expect(evaluateForm([buildSingles(25, 20)]).suggestion).toBeNull();
   });
 
   it('raises the count of a cable that is added again', () => {
-    expect(addCable([createSingles(4, 2)], createSingles(4))).toEqual([
-      createSingles(4, 3),
+    expect(addCable([buildSingles(4, 2)], buildSingles(4))).toEqual([
+      buildSingles(4, 3),
     ]);
   });
 });
@@ -54,7 +54,7 @@ describe('the 40% rule', () => {
 describe('cable factors', () => {
   it('fail six 2.5 mm² singles over 5 m with three bends', () => {
     const inputs = {lengthM: '5', bendCount: 3};
-    expect(evaluate([createSingles(2.5, 6)], inputs)).toMatchObject({
+    expect(evaluateForm([buildSingles(2.5, 6)], inputs)).toMatchObject({
       fill: {verdict: 'pass'},
       factors: {cableFactor: 180, conduitFactor: 141, verdict: 'fail'},
       verdict: 'fail',
@@ -62,7 +62,7 @@ describe('cable factors', () => {
   });
 
   it('pass six 4 mm² singles in 20 mm at 348, where 40% fails (R&M)', () => {
-    expect(evaluate([createSingles(4, 6)], {lengthM: '3'})).toMatchObject({
+    expect(evaluateForm([buildSingles(4, 6)], {lengthM: '3'})).toMatchObject({
       fill: {verdict: 'fail'},
       factors: {cableFactor: 348, verdict: 'pass'},
       verdict: 'fail',
@@ -71,7 +71,7 @@ describe('cable factors', () => {
 
   it('rule out 16 mm for the same cables (R&M)', () => {
     const inputs = {lengthM: '3', diameterMm: 16};
-    expect(evaluate([createSingles(4, 6)], inputs).factors.verdict).toBe(
+    expect(evaluateForm([buildSingles(4, 6)], inputs).factors.verdict).toBe(
       'fail',
     );
   });
@@ -79,13 +79,13 @@ describe('cable factors', () => {
   it('use the next longer row between lengths', () => {
     const inputs = {lengthM: '5.1', bendCount: 2};
     expect(
-      evaluate([createSingles(1.5, 3)], inputs).factors.conduitFactor,
+      evaluateForm([buildSingles(1.5, 3)], inputs).factors.conduitFactor,
     ).toBe(182);
   });
 
   it('fail a run longer than the table', () => {
     const inputs = {lengthM: '5.1', bendCount: 3};
-    expect(evaluate([createSingles(1.5, 1)], inputs).factors).toEqual({
+    expect(evaluateForm([buildSingles(1.5, 1)], inputs).factors).toEqual({
       verdict: 'fail',
       reason: 'With these bends the limit is 5 m. Add a draw-in box.',
     });
@@ -93,12 +93,14 @@ describe('cable factors', () => {
 
   it('never pass a cable that has no factor', () => {
     const cables = [{kind: 'twin_and_earth', sizeMm2: 1, count: 1}];
-    expect(evaluate(cables, {lengthM: '2'}).verdict).toBe('unchecked');
+    expect(evaluateForm(cables, {lengthM: '2'}).verdict).toBe('unchecked');
   });
 
   it('never pass a conduit that has no factor', () => {
     const inputs = {diameterMm: 50, lengthM: '5'};
-    expect(evaluate([createSingles(4, 3)], inputs).verdict).toBe('unchecked');
+    expect(evaluateForm([buildSingles(4, 3)], inputs).verdict).toBe(
+      'unchecked',
+    );
   });
 });
 
@@ -111,7 +113,7 @@ describe('capacities of 20 mm PVC', () => {
     [4, 4, 7, 3],
     [6, 3, 5, 2],
   ])('for %d mm² are %d, %d and %d', (sizeMm2, ...expected) => {
-    const cable = findConduitCable(createSingles(sizeMm2));
+    const cable = findConduitCable(buildSingles(sizeMm2));
     expect([
       calculateFillCapacity(conduit, cable),
       calculateFactorCapacity(conduit, cable, {lengthM: 3, bendCount: 0}),

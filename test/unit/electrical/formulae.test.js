@@ -16,7 +16,7 @@ const evaluateEdits = (...edits) =>
     ),
   });
 
-describe('Ohm’s law', () => {
+describe("Ohm's law", () => {
   const HEATER = {
     voltageV: 230,
     currentA: 10,
@@ -65,16 +65,16 @@ describe('Ohm’s law', () => {
 });
 
 describe('three-phase power', () => {
-  const evaluate = inputs =>
+  const evaluateForm = inputs =>
     evaluateThreePhaseForm({...DEFAULT_THREE_PHASE_INPUTS, ...inputs}).result;
 
   it('gives 13,856 W for 20 A at the default 400 V (Engineering ToolBox)', () => {
-    expect(evaluate({currentA: '20'}).powerKw).toBeCloseTo(13.856, 3);
+    expect(evaluateForm({currentA: '20'}).powerKw).toBeCloseTo(13.856, 3);
   });
 
   it('converts kW to amps with √3 × 400 V', () => {
     const inputs = {knownField: 'powerKw', powerKw: '22', powerFactor: '0.8'};
-    expect(evaluate(inputs).currentA).toBeCloseTo(39.693, 3);
+    expect(evaluateForm(inputs).currentA).toBeCloseTo(39.693, 3);
   });
 });
 
@@ -86,7 +86,7 @@ describe('design current', () => {
 });
 
 describe('power factor', () => {
-  const evaluate = inputs =>
+  const evaluateForm = inputs =>
     evaluatePowerFactorForm({...DEFAULT_POWER_FACTOR_INPUTS, ...inputs});
 
   it.each([
@@ -96,7 +96,7 @@ describe('power factor', () => {
   ])(
     'matches the correction published by %s',
     (_source, powerKw, powerFactor, targetPowerFactor, expected, places) => {
-      const {result} = evaluate({
+      const {result} = evaluateForm({
         knownField: 'powerFactor',
         powerKw,
         powerFactor,
@@ -108,19 +108,19 @@ describe('power factor', () => {
 
   it('solves the 3-4-5 power triangle', () => {
     expect(
-      evaluate({powerKw: '4', apparentPowerKva: '5'}).result,
+      evaluateForm({powerKw: '4', apparentPowerKva: '5'}).result,
     ).toMatchObject({powerFactor: 0.8, reactivePowerKvar: expect.closeTo(3)});
   });
 
   it('refuses more kW than kVA', () => {
-    expect(evaluate({powerKw: '6', apparentPowerKva: '5'})).toEqual({
+    expect(evaluateForm({powerKw: '6', apparentPowerKva: '5'})).toEqual({
       errors: {apparentPowerKva: "kVA can't be less than kW"},
       result: null,
     });
   });
 
   it('needs no correction above the target', () => {
-    const {result} = evaluate({powerKw: '99', apparentPowerKva: '100'});
+    const {result} = evaluateForm({powerKw: '99', apparentPowerKva: '100'});
     expect(result.correctionKvar).toBe(0);
   });
 });

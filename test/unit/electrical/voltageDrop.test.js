@@ -14,7 +14,7 @@ import {ALL_SELECTIONS, PROPERTY_OPTIONS} from './circuitFixtures';
 const TWIN_AND_EARTH = {type: 'twin_and_earth', method: 'C', phase: 'single'};
 const RUN = {voltageV: 230, currentA: 32, lengthM: 25, maxDropPercent: 5};
 
-const evaluate = inputs =>
+const evaluateForm = inputs =>
   evaluateVoltageDropForm({
     ...DEFAULT_VOLTAGE_DROP_INPUTS,
     currentA: '32',
@@ -25,7 +25,7 @@ const evaluate = inputs =>
 
 describe('voltage drop', () => {
   it('passes 32 A over a one-way 25 m of 6 mm² at 5.84 V and 2.54%', () => {
-    expect(evaluate().result).toMatchObject({
+    expect(evaluateForm().result).toMatchObject({
       dropV: expect.closeTo(5.84),
       dropPercent: expect.closeTo(2.54),
       verdict: 'pass',
@@ -33,12 +33,12 @@ describe('voltage drop', () => {
   });
 
   it('gives 23.04 V for 2.5 mm², 32 A and 40 m (Electricians Forums)', () => {
-    const {result} = evaluate({sizeMm2: 2.5, lengthM: '40'});
+    const {result} = evaluateForm({sizeMm2: 2.5, lengthM: '40'});
     expect(result.dropV).toBeCloseTo(23.04);
   });
 
   describe('three phase, 100 A over 150 m of 35 mm² SWA', () => {
-    const {result} = evaluate({
+    const {result} = evaluateForm({
       ...getPhaseChanges('three'),
       type: 'pvc_swa',
       sizeMm2: 35,
@@ -70,15 +70,15 @@ describe('voltage drop', () => {
   });
 
   it('fails a run that only rounds to the limit', () => {
-    expect(evaluate({lengthM: '49.24'}).result.verdict).toBe('fail');
+    expect(evaluateForm({lengthM: '49.24'}).result.verdict).toBe('fail');
   });
 
   it('rounds the longest passing run down', () => {
-    expect(evaluate().result.maxLengthM).toBe(49.2);
+    expect(evaluateForm().result.maxLengthM).toBe(49.2);
   });
 
   it('flags an overload separately from a passing drop', () => {
-    expect(evaluate({sizeMm2: 1, lengthM: '5'}).result).toMatchObject({
+    expect(evaluateForm({sizeMm2: 1, lengthM: '5'}).result).toMatchObject({
       dropPercent: expect.closeTo(3.06),
       verdict: 'pass',
       isOverloaded: true,
@@ -86,7 +86,7 @@ describe('voltage drop', () => {
   });
 
   it('flags a current that needs 90 °C terminals', () => {
-    const {result} = evaluate({type: 'xlpe_swa', sizeMm2: 2.5});
+    const {result} = evaluateForm({type: 'xlpe_swa', sizeMm2: 2.5});
     expect(result.exceededTerminalRatingA).toBe(28);
   });
 
@@ -96,21 +96,21 @@ describe('voltage drop', () => {
     ['voltageV', '1001'],
     ['voltageV', '0.9'],
   ])('blanks the result when %s is %s', (name, text) => {
-    expect(evaluate({[name]: text})).toMatchObject({
+    expect(evaluateForm({[name]: text})).toMatchObject({
       errors: {[name]: expect.any(String)},
       result: null,
     });
   });
 
   it('gives no three-phase result for twin and earth', () => {
-    expect(evaluate(getPhaseChanges('three'))).toMatchObject({
+    expect(evaluateForm(getPhaseChanges('three'))).toMatchObject({
       errors: {cable: expect.stringContaining('no three phase rating')},
       result: null,
     });
   });
 
   it('asks for a size when the chosen one is not in the table', () => {
-    expect(evaluate({sizeMm2: 25}).errors.sizeMm2).toBe('Choose a size');
+    expect(evaluateForm({sizeMm2: 25}).errors.sizeMm2).toBe('Choose a size');
   });
 });
 

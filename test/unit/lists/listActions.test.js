@@ -1,5 +1,3 @@
-import {fitListName, formatListTotal, listNameFormSchema} from '~domain/lists';
-import {validateForm} from '~domain/validateForm';
 import {listEditActions} from '~redux/reducers/listEditsSlice';
 import {
   selectListLines,
@@ -45,7 +43,7 @@ describe('list actions', () => {
     expect(getLines(listId)).toEqual([{productId: '1', qty: 1}]);
   });
 
-  it('restores a line whose neighbour has gone since', () => {
+  it('restores a line whose previous line was removed since', () => {
     const listId = actions.createList('Van', buildLines(4));
     const undo = actions.removeLine(listId, '3');
     actions.removeLine(listId, '2');
@@ -59,12 +57,20 @@ describe('list actions', () => {
     ]);
   });
 
-  it('merges unsent quantities of one line, but never into a sent edit', () => {
+  it('merges the unsent quantities of one line', () => {
+    const listId = actions.createList('Van', buildLines(1));
+
+    [3, 4, 5].forEach(qty => actions.setQuantity(listId, '1', qty));
+
+    expect(getQueuedQuantities()).toEqual([5]);
+  });
+
+  it('does not merge a quantity into an edit that was sent', () => {
     const listId = actions.createList('Van', buildLines(1));
     actions.setQuantity(listId, '1', 2);
     session.store.dispatch(listEditActions.batchSent(3));
 
-    [3, 4, 5].forEach(qty => actions.setQuantity(listId, '1', qty));
+    actions.setQuantity(listId, '1', 5);
 
     expect(getQueuedQuantities()).toEqual([2, 5]);
   });
@@ -76,7 +82,7 @@ describe('list actions', () => {
     expect(session.onLimitReached).toHaveBeenCalledTimes(1);
   });
 
-  it('refuses an edit that would outgrow the stored queue', () => {
+  it('refuses an edit that would exceed the queue limit', () => {
     const listIds = Array.from({length: 10}, () =>
       actions.createList('Job', buildLines(500)),
     );
@@ -84,33 +90,4 @@ describe('list actions', () => {
     expect(listIds.indexOf(null)).toBe(9);
     expect(session.onLimitReached).toHaveBeenCalledTimes(1);
   });
-});
-
-describe('list names', () => {
-  it.each([
-    ['  Van stock\n', 'Van stock'],
-    ['Plot\t4\0', 'Plot 4'],
-    ['Loft ⚡💡', 'Loft ⚡💡'],
-    [fitListName(`${'x'.repeat(59)}💡`), 'x'.repeat(59)],
-  ])('cleans %j', (name, expectedName) => {
-    expect(validateForm(listNameFormSchema, {name}).values).toEqual({
-      name: expectedName,
-    });
-  });
-
-  it('refuses a blank name', () => {
-    expect(validateForm(listNameFormSchema, {name: ' \n'}).errors).toEqual({
-      name: 'Enter a name for the list',
-    });
-  });
-
-  it('shortens a long name to fit its suffix', () => {
-    expect(fitListName('x'.repeat(60), ' copy')).toBe(`${'x'.repeat(55)} copy`);
-  });
-});
-
-it('shows the total as a lower bound while a line has no price', () => {
-  const productLines = [{product: buildProduct(), qty: 10}];
-
-  expect(formatListTotal({productLines, missingCount: 1})).toBe('From £28.60');
 });

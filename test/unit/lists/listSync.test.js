@@ -3,21 +3,13 @@ import ApiError from '~services/ApiError';
 import {readListSnapshot} from '~services/listCache';
 import {syncLists} from '~sync/listSync';
 import {getCacheKey} from '~utils/storageKeys';
+import {buildError, buildList} from '../../support/fixtures';
 import {openSession} from './support';
-
-const buildList = (id, overrides) => ({
-  id,
-  name: id,
-  revision: '1',
-  updatedAt: '2027-01-04T09:00:00+00:00',
-  lines: [{productId: '1', qty: 2, sort: 0}],
-  ...overrides,
-});
 
 const createInvalidInputError = fields =>
   new ApiError('response', {
     status: 422,
-    body: {code: 'invalid_input', message: 'Check', fields},
+    body: buildError('invalid_input', 'Check', fields),
   });
 
 let session;
@@ -79,8 +71,8 @@ describe('syncLists', () => {
 
   it('keeps the lines of a list whose revision is unchanged', async () => {
     session.api.get
-      .mockResolvedValueOnce({items: [buildList('van')]})
-      .mockResolvedValueOnce({items: [buildList('van', {lines: null})]});
+      .mockResolvedValueOnce({items: [buildList({id: 'van'})]})
+      .mockResolvedValueOnce({items: [buildList({id: 'van', lines: null})]});
 
     await Promise.all([syncLists(session), syncLists(session)]);
 
@@ -94,7 +86,7 @@ describe('syncLists', () => {
 
   it('restores the readable lists as incomplete when one is corrupt', async () => {
     session.api.get.mockResolvedValue({
-      items: [buildList('van'), buildList('loft')],
+      items: [buildList({id: 'van'}), buildList({id: 'loft'})],
     });
     await syncLists(session);
     await AsyncStorage.setItem(getCacheKey('user-1', 'lists:loft'), '{"name":');

@@ -76,7 +76,7 @@ describe('the offline product store', () => {
     );
   });
 
-  it('makes room for the list that was opened last', async () => {
+  it('evicts other products for the list opened last', async () => {
     restoreLists(11, 500);
     await runSync();
     session.store.dispatch(listActions.listOpened('list-10'));
