@@ -1,4 +1,5 @@
 import useBackgroundProductSync from '~hooks/useBackgroundProductSync';
+import useListRefusalToast from '~hooks/useListRefusalToast';
 import {useBackgroundListSync} from '~hooks/useListSync';
 import useSessionEffects from '~hooks/useSessionEffects';
 
@@ -6,6 +7,7 @@ import useSessionEffects from '~hooks/useSessionEffects';
 const BackgroundTasks = () => {
   useSessionEffects();
   useBackgroundListSync();
+  useListRefusalToast();
   useBackgroundProductSync();
   return null;
 };

@@ -2,7 +2,7 @@ import {useQueryClient} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
 import {hasCode} from '~domain/barcodes';
 import {searchProducts} from '~domain/productSearch';
-import {selectProductsById} from '~redux/selectors/listSelectors';
+import {selectProductsById} from '~redux/selectors/productSelectors';
 
 /** Extracts the products from the data of a query, by the root of its key. */
 const PRODUCT_EXTRACTORS = {

@@ -3,10 +3,9 @@ import {useEffect, useRef} from 'react';
 import {useSelector} from 'react-redux';
 import {selectPendingEdits} from '~redux/selectors/listSelectors';
 import {restoreLists, syncLists} from '~sync/listSync';
-import {useListsSyncedAt, useRefusalMessages} from './useLists';
+import {useListsSyncedAt} from './useLists';
 import {useScreenQuery} from './useScreenQuery';
 import useSyncSession from './useSyncSession';
-import useToast from './useToast';
 
 // Long enough for a run of taps on a stepper to become one edit.
 const SEND_DELAY_MS = 500;
@@ -44,19 +43,6 @@ export const useListSyncStatus = () => {
   };
 };
 
-const useRefusalToast = () => {
-  const {showToast} = useToast();
-  const refusalCount = useRefusalMessages().length;
-  const previousCountRef = useRef(refusalCount);
-
-  useEffect(() => {
-    if (refusalCount > previousCountRef.current) {
-      showToast({message: "A list change couldn't be saved. See Lists."});
-    }
-    previousCountRef.current = refusalCount;
-  }, [refusalCount, showToast]);
-};
-
 /** Restores the lists, then sends pending edits until none is left. */
 export const useBackgroundListSync = () => {
   const session = useSyncSession();
@@ -67,8 +53,6 @@ export const useBackgroundListSync = () => {
     state => selectPendingEdits(state).length > 0,
   );
   const failureCountRef = useRef(0);
-  useRefusalToast();
-
   useEffect(() => {
     restoreLists(session);
   }, [session]);

@@ -8,8 +8,8 @@ import {
   selectLists,
   selectListsById,
   selectPendingEdits,
-  selectProductsById,
 } from '~redux/selectors/listSelectors';
+import {selectProductsById} from '~redux/selectors/productSelectors';
 
 // Each hook subscribes to as little as it can, so that stepping one line
 // re-renders that row and the total only.

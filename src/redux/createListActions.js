@@ -9,8 +9,8 @@ import {
   selectListLines,
   selectLists,
   selectPendingEdits,
-  selectProductsById,
 } from '~redux/selectors/listSelectors';
+import {selectProductsById} from '~redux/selectors/productSelectors';
 
 const QUEUE_LIMIT_NOTICE = {
   title: 'Too many changes to send',

@@ -4,8 +4,8 @@ import {listActions} from '~redux/reducers/listsSlice';
 import {
   selectListsById,
   selectPendingEdits,
-  selectProductsById,
 } from '~redux/selectors/listSelectors';
+import {selectProductsById} from '~redux/selectors/productSelectors';
 import {readListSnapshot, writeListSnapshot} from '~services/listCache';
 import {fetchLists, sendListEdits} from '~services/listService';
 

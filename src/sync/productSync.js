@@ -5,11 +5,8 @@ import {
   limitProductIds,
 } from '~domain/offlineProducts';
 import {offlineProductActions} from '~redux/reducers/offlineProductsSlice';
-import {
-  selectListLines,
-  selectLists,
-  selectProductsById,
-} from '~redux/selectors/listSelectors';
+import {selectListLines, selectLists} from '~redux/selectors/listSelectors';
+import {selectProductsById} from '~redux/selectors/productSelectors';
 import {readProducts, writeProducts} from '~services/productCache';
 import {fetchProductsById} from '~services/productService';
 

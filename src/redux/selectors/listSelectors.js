@@ -10,8 +10,6 @@ const createLatestSelector = (inputs, combine) =>
 
 export const selectPendingEdits = state => state.listEdits.pending;
 
-export const selectProductsById = state => state.offlineProducts.productsById;
-
 /** The lists as the user sees them: the server's, with the pending edits. */
 export const selectListsById = createLatestSelector(
   [state => state.lists.listsById, selectPendingEdits],

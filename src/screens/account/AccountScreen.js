@@ -5,7 +5,6 @@ import CreditSummary from '~components/Account/CreditSummary';
 import Badge from '~components/Common/Badge';
 import LinkRow from '~components/Common/LinkRow';
 import RowGroup from '~components/Common/RowGroup';
-import {BillingLinks, QuotesLink} from '~containers/BillingLinks';
 import AccessGate from '~containers/layouts/AccessGate';
 import ScreenHeader from '~containers/layouts/ScreenHeader';
 import ScreenLayout from '~containers/layouts/ScreenLayout';
@@ -14,6 +13,7 @@ import useAccount from '~hooks/useAccount';
 import useSession from '~hooks/useSession';
 import useSignOut from '~hooks/useSignOut';
 import AccountStatus from './AccountStatus';
+import {BillingLinks, QuotesLink} from './BillingLinks';
 
 const AccountScreen = ({navigation}) => {
   const {user, isLinked} = useSession();

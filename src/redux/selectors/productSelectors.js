@@ -1,0 +1,1 @@
+export const selectProductsById = state => state.offlineProducts.productsById;
