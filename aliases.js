@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const SOURCE_DIRECTORIES = [
   'components',
   'containers',
@@ -17,10 +15,10 @@ const SOURCE_DIRECTORIES = [
   'utils',
 ];
 
-/** Maps each `~directory` import prefix to its directory in `src/`. */
+/**
+ * Maps each `~directory` import prefix to its directory in `src/`. The paths are
+ * relative because Metro shares its transform cache between checkouts.
+ */
 module.exports = Object.fromEntries(
-  SOURCE_DIRECTORIES.map(name => [
-    `~${name}`,
-    path.join(__dirname, 'src', name),
-  ]),
+  SOURCE_DIRECTORIES.map(name => [`~${name}`, `./src/${name}`]),
 );

@@ -13,6 +13,13 @@ const UNCOMPILED_PACKAGE =
 // A library's own browser build comes before its native one.
 const EXTENSIONS = ['.web.js', '.mjs', '.js', '.json'];
 
+const SOURCE_ALIASES = Object.fromEntries(
+  Object.entries(sourceAliases).map(([prefix, directory]) => [
+    prefix,
+    path.join(ROOT_DIRECTORY, directory),
+  ]),
+);
+
 const needsBabel = id =>
   id.endsWith('.js') &&
   !id.startsWith('\0') &&
@@ -45,7 +52,7 @@ export default defineConfig(({mode}) => ({
   publicDir: path.join(ROOT_DIRECTORY, 'assets'),
   cacheDir: path.join(ROOT_DIRECTORY, 'node_modules/.vite'),
   resolve: {
-    alias: {...sourceAliases, 'react-native': 'react-native-web'},
+    alias: {...SOURCE_ALIASES, 'react-native': 'react-native-web'},
     extensions: EXTENSIONS,
   },
   define: {
