@@ -4,22 +4,35 @@ import captureLoadingStates from '../support/browser/captureLoadingStates';
 import captureScreen from '../support/browser/captureScreen';
 
 const BRANCH_COUNT = 400;
+// Some branches close within 30 minutes of this time.
+const LATE_MONDAY = new Date('2027-01-11T16:40:00Z');
+const STOCKTAKE = {
+  date: '2027-01-12',
+  open: null,
+  close: null,
+  reason: 'Annual stocktake',
+};
 
 const openBranches = async (app, device) => {
   await app.launch({device});
   await app.tap(/^Branches$/);
 };
 
-/** Sets the clock to 16:40 next Monday, when some branches are about to close. */
-const setLateAfternoon = page => {
-  const date = new Date();
-  date.setDate(date.getDate() + 8 - (date.getDay() || 7));
-  date.setHours(16, 40);
-  return page.clock.setFixedTime(date);
+/** The demo's exceptions are relative to today, so they are replaced too. */
+const setFixedDate = async page => {
+  await page.clock.setFixedTime(LATE_MONDAY);
+  await page.route('**/stores', async route => {
+    const response = await route.fetch();
+    const {items} = await response.json();
+    items.forEach(store => {
+      store.hoursExceptions = store.name === 'Halifax' ? [STOCKTAKE] : [];
+    });
+    await route.fulfill({response, json: {items}});
+  });
 };
 
 test('branches', async ({app, page}) => {
-  await setLateAfternoon(page);
+  await setFixedDate(page);
   await openBranches(app);
   await expect(app.getButton('Directions')).toBeVisible();
   await captureScreen(page, 'branches');
