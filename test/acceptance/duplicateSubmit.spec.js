@@ -79,10 +79,7 @@ test('acceptance check 9: the cart cannot be edited before the retry', async ({
   await expect(app.getField('Your PO reference')).not.toBeEditable();
   await app.tap(/^Back$/);
   await app.openTab('Catalogue');
-  await app
-    .getButton(/^Add .* to order$/)
-    .first()
-    .click();
+  await app.addFirstResult('order');
   await app.tap('View order');
 
   expect(await retryAndFetchOrders(app)).toMatchObject([{lineCount: 1}]);

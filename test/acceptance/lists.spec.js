@@ -32,10 +32,7 @@ const addProduct = async (app, page, code, name) => {
   await expect(app.getButton(/^Add .* to list$/).first()).toHaveAccessibleName(
     name,
   );
-  await app
-    .getButton(/^Add .* to list$/)
-    .first()
-    .click();
+  await app.addFirstResult('list');
 };
 
 test('acceptance check 7: a first list persists until it is deleted', async ({

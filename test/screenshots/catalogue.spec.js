@@ -36,10 +36,7 @@ test('catalogue', async ({app, page}) => {
   await app.tap('Look in all products');
   await searchFor(page, 'dowlight');
   await expect(app.getText('Showing results for')).toBeVisible();
-  await app
-    .getButton(/^Add .* to order$/)
-    .first()
-    .click();
+  await app.addFirstResult('order');
   await captureScreen(page, 'catalogue-corrected');
 
   await page.getByRole('checkbox', {name: 'Bought before'}).click();

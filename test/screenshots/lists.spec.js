@@ -50,10 +50,7 @@ test('a first list', async ({app, page}) => {
   await captureScreen(page, 'list-empty');
 
   await app.tap('Add products');
-  await app
-    .getButton(/^Add .* to list$/)
-    .first()
-    .click();
+  await app.addFirstResult('list');
   await captureScreen(page, 'list-add-products');
 });
 

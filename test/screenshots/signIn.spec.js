@@ -50,10 +50,7 @@ test('the cart of a guest, and of a user with no link', async ({app, page}) => {
 
   await app.launch({session: await createSession()});
   await app.openTab('Catalogue');
-  await app
-    .getButton(/^Add .* to order$/)
-    .first()
-    .click();
+  await app.addFirstResult('order');
   await app.tap('View order');
   await captureScreen(page, 'cart-not-linked');
 });

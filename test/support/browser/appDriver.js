@@ -47,6 +47,14 @@ const createAppDriver = page => {
     getButton: name => page.getByRole('button', {name}),
     tap: name => page.getByRole('button', {name}).click(),
     choose: name => page.getByRole('radio', {name}).click(),
+    /** Taps + on the first search result. `destinationName` is order or list. */
+    addFirstResult: destinationName =>
+      page
+        .getByRole('button', {
+          name: new RegExp(`^Add .* to ${destinationName}$`),
+        })
+        .first()
+        .click(),
     getField: name => page.getByRole('textbox', {name}),
     getText: (text, options) =>
       page
