@@ -10,6 +10,7 @@ import {
   selectPendingEdits,
 } from '~redux/selectors/listSelectors';
 import {selectProductsById} from '~redux/selectors/productSelectors';
+import useFocusedSelector from './useFocusedSelector';
 
 // Each hook subscribes to as little as it can, so that stepping one line
 // re-renders that row and the total only.
@@ -21,7 +22,7 @@ export const useListIds = () =>
   useSelector(state => selectLists(state).map(list => list.id), shallowEqual);
 
 export const useList = listId =>
-  useSelector(state => selectListsById(state)[listId]);
+  useFocusedSelector(state => selectListsById(state)[listId]);
 
 /** Returns undefined if the list does not exist. */
 export const useListName = listId =>
@@ -45,7 +46,7 @@ export const useListLine = (listId, productId) =>
 
 /** Returns the `lineCount`, the formatted `total` and the priced `productLines`. */
 export const useListSummary = listId => {
-  const lines = useSelector(state => selectListLines(state, listId));
+  const lines = useFocusedSelector(state => selectListLines(state, listId));
   const productsById = useSelector(selectProductsById, (previous, next) =>
     lines.every(({productId}) => previous[productId] === next[productId]),
   );
@@ -61,7 +62,7 @@ export const useListSummary = listId => {
 
 /** Counts the unsent edits of `listId`, or of all lists if it is omitted. */
 export const usePendingEditCount = listId =>
-  useSelector(
+  useFocusedSelector(
     state =>
       selectPendingEdits(state).filter(
         edit => !listId || edit.listId === listId,
