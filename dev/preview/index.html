@@ -15,6 +15,10 @@
     </div>
     <aside>
       <h1>Stand-in controls</h1>
+      <section data-server="real">
+        <h2>Mail</h2>
+        <dl id="mail"></dl>
+      </section>
       <section>
         <h2>Phone</h2>
         <label><input type="checkbox" id="offline" /> No signal</label>
@@ -68,10 +72,6 @@
       <section data-server="real">
         <h2>Demo logins</h2>
         <dl id="logins"></dl>
-      </section>
-      <section data-server="real">
-        <h2>Mail</h2>
-        <dl id="mail"></dl>
       </section>
       <section>
         <h2>Shared</h2>

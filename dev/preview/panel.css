@@ -79,3 +79,12 @@ dd {
   overflow-y: auto;
   white-space: pre-line;
 }
+form {
+  display: flex;
+  gap: 8px;
+  width: 100%;
+}
+form input {
+  flex: 1;
+  min-width: 0;
+}

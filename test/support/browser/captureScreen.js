@@ -31,9 +31,7 @@ const scaleText = fontScale => {
     }
     return Infinity;
   };
-  const rules = [
-    ...document.querySelectorAll('[dir=auto], span, input, textarea'),
-  ].map((element, index) => {
+  const buildRule = (element, index) => {
     const {fontSize, lineHeight} = getComputedStyle(element);
     const scale = Math.min(fontScale, findLimit(element));
     element.dataset.text = index;
@@ -41,11 +39,25 @@ const scaleText = fontScale => {
         font-size: calc(${fontSize} * ${scale}) !important;
         line-height: calc(${lineHeight} * ${scale}) !important;
       }`;
-  });
+  };
   const style = document.createElement('style');
   style.id = 'font-scale';
-  style.textContent = rules.join('');
   document.head.append(style);
+
+  // Larger text can make a screen mount new elements, which need scaling too.
+  const observer = new MutationObserver(() =>
+    style.isConnected ? writeRules() : observer.disconnect(),
+  );
+  const writeRules = () => {
+    style.textContent = '';
+    style.textContent = [
+      ...document.querySelectorAll('[dir=auto], span, input, textarea'),
+    ]
+      .map(buildRule)
+      .join('');
+  };
+  observer.observe(document.body, {childList: true, subtree: true});
+  writeRules();
 };
 
 /** Runs in the page. Updates the layouts that read useWindowDimensions. */
@@ -80,6 +92,7 @@ const applyVariant = async (page, devTools, variant) => {
   await page.waitForTimeout(SETTLE_MS);
   if (fontScale) {
     await page.evaluate(scaleText, fontScale);
+    await page.waitForTimeout(SETTLE_MS);
   }
 };
 
